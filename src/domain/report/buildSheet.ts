@@ -9,12 +9,12 @@ import {
 import { CLASS_LABELS, FIELD_LABELS, SECTION_LABELS } from '../drone/labels';
 import type { WeightUnit } from '../drone/weight';
 import {
-  renderFieldRow,
   renderFigures,
   renderMasthead,
   renderMultilineText,
   renderPicture,
   renderStatusBadge,
+  renderValue,
 } from './commonParts';
 import { html, type Html } from './html';
 import { renderLogbookSection } from './logbookSection';
@@ -48,7 +48,13 @@ function renderTitle({ drone, photo }: BuildSheet, unit: WeightUnit): Html {
 function renderFieldCard(title: string, rows: FieldRow[]): Html {
   return html`<section class="card fields">
     <h2>${title}</h2>
-    ${rows.map(renderFieldRow)}
+    ${rows.map(
+      ({ label, value }) =>
+        html`<div class="field">
+          <span class="muted">${label}</span>
+          <strong>${renderValue(value)}</strong>
+        </div>`,
+    )}
   </section>`;
 }
 

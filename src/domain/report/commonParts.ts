@@ -28,13 +28,6 @@ export function renderStatusBadge(status: DroneStatus): Html {
   return html`<span class="badge ${status}">${STATUS_LABELS[status]}</span>`;
 }
 
-export function renderFieldRow({ label, value }: FieldRow): Html {
-  return html`<div class="field">
-    <span class="muted">${label}</span>
-    <strong>${renderValue(value)}</strong>
-  </div>`;
-}
-
 export function renderFigures(rows: FieldRow[]): Html {
   return html`<div class="columns figures">
     ${rows.map(

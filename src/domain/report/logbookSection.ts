@@ -1,10 +1,15 @@
 import { formatDate, type CalendarDate } from '../dates';
 import type { Drone } from '../drone/drone';
-import { formatCount } from '../formatting';
+import { FIELD_LABELS } from '../drone/labels';
+import { formatCount, formatNumber, joinParts } from '../formatting';
 import { formatEntryTitle } from '../logbook/entryLabels';
 import type { LogEntry } from '../logbook/logEntry';
 import { listFlightTotalRows } from '../logbook/logSummary';
-import { renderFigures, renderMultilineText } from './commonParts';
+import {
+  renderFigures,
+  renderMasthead,
+  renderMultilineText,
+} from './commonParts';
 import { html, type Html } from './html';
 import type { ReportLogbook } from './report';
 
@@ -31,13 +36,21 @@ function renderEntryTable(entries: LogEntry[]): Html {
 }
 
 function describeEntries({ entries, isTruncated }: ReportLogbook): string {
-  if (entries.length === 0) {
-    return 'No entries yet.';
-  }
   const entryCount = formatCount(entries.length, 'entry', 'entries');
   return isTruncated
     ? `The latest ${entryCount}. Older ones are not listed, but count in the totals.`
-    : `${entryCount}, newest first.`;
+    : entryCount;
+}
+
+/** A logbook without entries is one line on the build sheet, not a page of its own. */
+function renderEmptyLogbook({ startingPackCount }: Drone): Html {
+  const startingCountText =
+    startingPackCount !== null &&
+    `${FIELD_LABELS.startingPackCount}: ${formatNumber(startingPackCount)}`;
+  return html`<section class="notes">
+    <h2>Logbook</h2>
+    <p class="muted">${joinParts(['No entries yet', startingCountText])}</p>
+  </section>`;
 }
 
 export function renderLogbookSection(
@@ -45,13 +58,14 @@ export function renderLogbookSection(
   logbook: ReportLogbook,
   date: CalendarDate,
 ): Html {
-  const { summary, entries } = logbook;
-  return html`<section class="logbook ${entries.length > 0 && 'new-page'}">
-    <div class="unbroken">
-      <h2>Logbook <span class="muted">· ${drone.name}</span></h2>
-      ${renderFigures(listFlightTotalRows(drone, summary, date))}
-      <p class="muted">${describeEntries(logbook)}</p>
-    </div>
-    ${entries.length > 0 && renderEntryTable(entries)}
+  if (logbook.entries.length === 0) {
+    return renderEmptyLogbook(drone);
+  }
+  return html`<section class="logbook">
+    ${renderMasthead('Logbook', date)}
+    <h1 class="compact">${drone.name}</h1>
+    ${renderFigures(listFlightTotalRows(drone, logbook.summary, date))}
+    <p class="muted">${describeEntries(logbook)}</p>
+    ${renderEntryTable(logbook.entries)}
   </section>`;
 }

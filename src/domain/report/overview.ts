@@ -1,4 +1,9 @@
-import { DRONE_RANGES, DRONE_STATUSES, type Drone } from '../drone/drone';
+import {
+  DRONE_RANGES,
+  DRONE_STATUSES,
+  type Drone,
+  type DroneStatus,
+} from '../drone/drone';
 import { formatOptionalQuantity } from '../drone/fieldRows';
 import {
   CLASS_LABELS,
@@ -23,7 +28,7 @@ const TILE_GAP = 6;
 
 /** The summary is SVG, not CSS, so that its white text keeps its fill when backgrounds are not printed. */
 function renderSummary(drones: Drone[]): Html {
-  const formatStatusCount = (status: Drone['status']): string =>
+  const formatStatusCount = (status: DroneStatus): string =>
     formatNumber(drones.filter(drone => drone.status === status).length);
   const headline = `${formatStatusCount('ready')} of ${formatNumber(drones.length)} ready to fly`;
   const tiles = DRONE_STATUSES.map(
@@ -62,14 +67,14 @@ function renderDroneRow(
     <td>${renderPicture(drone.droneClass, photo?.thumbnail)}</td>
     <td>
       <strong>${drone.name}</strong>
-      <div class="muted">
+      <div class="muted single-line">
         ${joinParts([CLASS_LABELS[drone.droneClass], drone.frame])}
       </div>
     </td>
     <td>${renderStatusBadge(drone.status)}</td>
     <td>${renderValue(formatListWeight(drone, options.weightUnit))}</td>
     <td>${renderValue(battery)}</td>
-    ${options.includesSoftware && html`<td>${firmware}</td>`}
+    ${options.includesSoftware && html`<td class="single-line">${firmware}</td>`}
   </tr>`;
 }
 
@@ -85,10 +90,10 @@ export function renderOverview({ sheets, options, date }: Report): Html {
           <th></th>
           <th style="width: 80pt">${FIELD_LABELS.status}</th>
           <th style="width: 60pt">Weight</th>
-          <th style="width: 84pt">Battery</th>
+          <th style="width: 80pt">Battery</th>
           ${
             options.includesSoftware &&
-            html`<th style="width: 84pt">${FIELD_LABELS.fcFirmware}</th>`
+            html`<th style="width: 94pt">${FIELD_LABELS.fcFirmware}</th>`
           }
         </tr>
       </thead>

@@ -8,7 +8,7 @@ import { AXIS_DASH_ARRAYS } from '../rates/rateTable';
 import { AXES, type Axis } from '../rates/rateTypes';
 import { html, type Html } from './html';
 
-const PLOT = { width: 240, height: 164 };
+const PLOT = { width: 240, height: 126 };
 const PADDING = { top: 22, right: 3, bottom: 18, left: 32 };
 const VIEW_BOX = [
   -PADDING.left,

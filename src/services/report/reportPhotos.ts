@@ -1,4 +1,5 @@
 import type { ReportPhoto } from '../../domain/report/report';
+import type { PhotoLimits } from '../../domain/report/reportLimits';
 import type { Platform } from '../../platform/types';
 import { removeQuietly } from '../files';
 
@@ -11,7 +12,7 @@ type ImagePlatform = Pick<Platform, 'fileSystem' | 'imageResizer'>;
 export async function loadReportPhoto(
   { fileSystem, imageResizer }: ImagePlatform,
   photoPath: string,
-  sheetImageEdge: number,
+  limits: PhotoLimits,
 ): Promise<ReportPhoto | null> {
   const copyPaths: string[] = [];
 
@@ -27,12 +28,23 @@ export async function loadReportPhoto(
     return path;
   }
 
+  /** A photo with fine detail, such as grass, exceeds maxByteCount and is scaled down further. */
+  async function createSheetImage(): Promise<string> {
+    const path = await createCopy(photoPath, limits.maxLongEdge);
+    const byteCount = await fileSystem.getByteCount(path);
+    if (byteCount <= limits.maxByteCount) {
+      return path;
+    }
+    const scale = Math.sqrt(limits.maxByteCount / byteCount);
+    return createCopy(photoPath, Math.floor(limits.maxLongEdge * scale));
+  }
+
   async function readFile(path: string): Promise<string> {
     return fileSystem.readBase64(path, 0, await fileSystem.getByteCount(path));
   }
 
   try {
-    const sheetImagePath = await createCopy(photoPath, sheetImageEdge);
+    const sheetImagePath = await createSheetImage();
     // Resizing the copy avoids decoding the full-size photo twice.
     const thumbnailPath = await createCopy(sheetImagePath, THUMBNAIL_EDGE);
     return {

@@ -7,7 +7,7 @@ import type { BuildSheet, ReportLogbook } from '../../domain/report/report';
 import { buildReportHtml } from '../../domain/report/reportHtml';
 import {
   calculateEntryLimit,
-  calculatePhotoEdge,
+  calculatePhotoLimits,
   MAX_REPORT_DRONE_COUNT,
 } from '../../domain/report/reportLimits';
 import type { ReportOptions } from '../../domain/report/reportOptions';
@@ -82,13 +82,13 @@ export function createReportService(
     onProgress: (fraction: number) => void,
   ): Promise<BuildSheet[]> {
     const photoCount = drones.filter(drone => drone.photoUri !== null).length;
-    const photoEdge = calculatePhotoEdge(photoCount);
+    const photoLimits = calculatePhotoLimits(photoCount);
     const entryLimit = calculateEntryLimit(drones.length);
     const sheets: BuildSheet[] = [];
     for (const drone of drones) {
       const photoPath = drone.photoUri && photoStore.getPath(drone.photoUri);
       const photo = photoPath
-        ? await loadReportPhoto(platform, photoPath, photoEdge)
+        ? await loadReportPhoto(platform, photoPath, photoLimits)
         : null;
       const logbook = options.includesLogbook
         ? await database.read(sql => selectLogbook(sql, drone.id, entryLimit))

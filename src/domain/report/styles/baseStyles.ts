@@ -1,9 +1,15 @@
 import { html, type Html } from '../html';
-import type { Paper } from '../paper';
+import { LETTER, type Paper } from '../paper';
 
-/** Android takes its margins from this rule. Only Chromium-based web views print the page number. */
+/**
+ * Android takes its margins from the page rule. Only Chromium-based web views
+ * print the page number. --extra-height is the paper's height beyond Letter's.
+ */
 export function renderPageStyles({ width, height, margin }: Paper): Html {
   return html`<style>
+    :root {
+      --extra-height: ${height - LETTER.height}pt;
+    }
     @page {
       size: ${width}pt ${height}pt;
       margin: ${margin}pt;
@@ -32,6 +38,8 @@ export const BASE_STYLES = html`<style>
     --inset: #f5f7fb;
     --accent: #0b5fe8;
     --accent-surface: #eaf3ff;
+    --green: #12753f;
+    --red: #c21f2b;
     --navy: #04205a;
     --fonts: -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
   }
@@ -45,7 +53,6 @@ export const BASE_STYLES = html`<style>
     padding: 0 1px;
     color: var(--foreground);
     font: 9pt/1.3 var(--fonts);
-    font-variant-numeric: tabular-nums;
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: none;
     -webkit-print-color-adjust: exact;
@@ -78,9 +85,7 @@ export const BASE_STYLES = html`<style>
     font-weight: 600;
     vertical-align: bottom;
   }
-  tr,
-  .card,
-  .unbroken {
+  tr {
     page-break-inside: avoid;
   }
   svg,
@@ -93,23 +98,19 @@ export const BASE_STYLES = html`<style>
     color: var(--muted);
     font-weight: 400;
   }
-  .ready,
+  .roll {
+    color: var(--red);
+  }
   .pitch {
-    color: #12753f;
+    color: var(--green);
   }
-  .maintenance {
-    color: #a34e00;
-  }
-  .building,
   .yaw {
     color: var(--accent);
   }
-  .grounded,
-  .roll {
-    color: #c21f2b;
-  }
-  .retired {
-    color: var(--muted);
+  .single-line {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }
   .multiline {
     display: block;
@@ -144,28 +145,36 @@ export const BASE_STYLES = html`<style>
   }
   .badge {
     display: inline-block;
-    padding: 1.5pt 7pt;
-    border: 1px solid;
+    padding: 2pt 7pt 1.5pt;
+    border: 1px solid var(--outline);
     border-radius: 9pt;
+    background: var(--inset);
     font-size: 8pt;
     font-weight: 600;
     white-space: nowrap;
   }
-  .field {
-    display: flex;
-    align-items: center;
-    gap: 10pt;
-    padding: 1.5pt 0;
+  .ready {
+    border-color: #94c1a9;
+    background: #e7f1ec;
+    color: var(--green);
   }
-  .field + .field {
-    border-top: 1px solid var(--divider);
+  .maintenance {
+    border-color: #d6af8c;
+    background: #f9f0e8;
+    color: #a34e00;
   }
-  .field > .muted {
-    flex: none;
+  .building {
+    border-color: #91b7f5;
+    background: var(--accent-surface);
+    color: var(--accent);
   }
-  .field > strong {
-    flex: 1;
-    text-align: right;
+  .grounded {
+    border-color: #e49aa0;
+    background: #f9e9ea;
+    color: var(--red);
+  }
+  .retired {
+    color: var(--muted);
   }
   .figure {
     flex: 1;

@@ -7,7 +7,7 @@ import { html } from '../html';
 export const SECTION_STYLES = html`<style>
   .overview + article,
   article + article,
-  .new-page {
+  .logbook {
     page-break-before: always;
   }
   .summary {
@@ -32,7 +32,7 @@ export const SECTION_STYLES = html`<style>
     font-size: 10pt;
   }
   .overview td:first-child,
-  .overview th:first-child {
+  .overview td:last-child {
     padding-right: 0;
   }
   .narrow {
@@ -43,7 +43,7 @@ export const SECTION_STYLES = html`<style>
   }
   .title > .picture {
     width: 42%;
-    height: 146pt;
+    height: calc(142pt + var(--extra-height) / 5);
     border-radius: 10pt;
   }
   .title > .stack {
@@ -63,49 +63,93 @@ export const SECTION_STYLES = html`<style>
     font-size: 16pt;
   }
   .hardware,
-  .software {
+  .firmware,
+  .rates {
     margin-top: 8pt;
+  }
+  .field,
+  .firmware,
+  .rates {
+    page-break-inside: avoid;
   }
   .fields {
     display: flex;
     flex: auto;
     flex-direction: column;
   }
-  .fields > .field {
+  .field {
+    display: flex;
     flex: auto;
-  }
-  .hardware .wide .muted {
-    width: 54pt;
-  }
-  .hardware .wide strong {
-    text-align: left;
-  }
-  .software > .columns {
     align-items: center;
+    gap: 10pt;
+    padding: calc(1.5pt + var(--extra-height) / 40) 0;
+  }
+  .field + .field {
+    border-top: 1px solid var(--divider);
+  }
+  .field > .muted {
+    flex: none;
+    min-width: 54pt;
+  }
+  .field > strong {
+    flex: 1;
+  }
+  .narrow .field > strong {
+    text-align: right;
+  }
+  .firmware {
+    padding-bottom: 8pt;
+  }
+  .firmware > h2 {
+    flex: none;
+    align-self: center;
+    margin: 0 4pt 0 0;
+  }
+  .firmware > div {
+    flex: auto;
+    min-width: 72pt;
+    padding-left: 8pt;
+    border-left: 1px solid var(--divider);
+  }
+  /* The target is one long word, so the other values wrap first. */
+  .firmware > div:nth-of-type(2) {
+    flex-shrink: 0;
+    max-width: 32%;
+  }
+  .rates {
     gap: 20pt;
   }
-  .software h2 {
-    margin: 9pt 0 0;
-  }
-  .software .badge {
+  .rates .badge {
     margin-left: 3pt;
     color: var(--foreground);
     vertical-align: 1pt;
   }
-  .firmware {
-    flex: 1;
-  }
-  .firmware > strong {
-    font-size: 11pt;
+  .rates table {
+    table-layout: auto;
+    font-variant-numeric: tabular-nums;
+    overflow-wrap: normal;
   }
   .rates th,
   .rates td {
-    padding: 2pt 0;
-    font-weight: 600;
+    padding: 4pt 0;
     text-align: right;
   }
+  .rates th {
+    width: 20%;
+    height: 24pt;
+  }
+  .rates td:not(.muted) {
+    font-weight: 600;
+  }
   .rates td:first-child {
+    white-space: nowrap;
     text-align: left;
+  }
+  .rates h2 {
+    margin: 0;
+  }
+  .rates tr:last-child td {
+    border: 0;
   }
   .line-sample {
     display: inline-block;
@@ -128,8 +172,7 @@ export const SECTION_STYLES = html`<style>
     stroke-linecap: round;
     stroke-linejoin: round;
   }
-  .notes,
-  .logbook {
+  .notes {
     padding-top: 10pt;
   }
   .notes .multiline {
@@ -137,6 +180,9 @@ export const SECTION_STYLES = html`<style>
   }
   .logbook .figures {
     margin: 6pt 0 8pt;
+  }
+  .logbook p {
+    margin-bottom: 4pt;
   }
   .logbook td {
     vertical-align: top;
