@@ -64,7 +64,7 @@ export function renderLogbookSection(
   return html`<section class="logbook">
     ${renderMasthead('Logbook', date)}
     <h1 class="compact">${drone.name}</h1>
-    ${renderFigures(listFlightTotalRows(drone, logbook.summary, date))}
+    ${renderFigures(listFlightTotalRows(drone, logbook.summary))}
     <p class="muted">${describeEntries(logbook)}</p>
     ${renderEntryTable(logbook.entries)}
   </section>`;

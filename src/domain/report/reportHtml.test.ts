@@ -1,5 +1,6 @@
 import { buildDrone, buildEntry, buildFullDrone } from '../../../test/builders';
 import { AIRFRAMES } from '../drone/airframes';
+import { COMPONENT_TEXT_KEYS } from '../drone/fieldRows';
 import { EMPTY_LOG_SUMMARY } from '../logbook/logSummary';
 import { createDefaultRates } from '../rates/rates';
 import { A4 } from './paper';
@@ -134,6 +135,16 @@ describe('logbook', () => {
     expect(buildText([drone], {}, { logbook })).toContain('101 Packs flown');
   });
 
+  test('shows a recent flight as a date, not as Yesterday', () => {
+    const logbook = buildLogbook({
+      summary: { ...EMPTY_LOG_SUMMARY, lastFlownOn: '2027-01-09' },
+      entries: [buildEntry('id')],
+    });
+    expect(buildText([buildDrone()], {}, { logbook })).toContain(
+      '9 Jan 2027 Last flown',
+    );
+  });
+
   test('lists the date, title and note of an entry', () => {
     const entry = buildEntry('id', { kind: 'crash', note: 'Broken arm' });
     const logbook = buildLogbook({ entries: [entry] });
@@ -156,16 +167,7 @@ describe('safety', () => {
     const fillFields = keys => Object.fromEntries(keys.map(key => [key, text]));
     const drone = buildDrone({
       ...fillFields(['name', 'frame', 'notes']),
-      components: fillFields([
-        'motor',
-        'fc',
-        'esc',
-        'vtx',
-        'camera',
-        'receiver',
-        'antenna',
-        'gps',
-      ]),
+      components: fillFields(['motor', ...COMPONENT_TEXT_KEYS]),
       software: fillFields(['fcVersion', 'fcTarget', 'escVersion']),
     });
     const logbook = buildLogbook({

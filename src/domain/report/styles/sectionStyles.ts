@@ -137,6 +137,7 @@ export const SECTION_STYLES = html`<style>
   .rates th {
     width: 20%;
     height: 24pt;
+    padding-left: 3pt;
   }
   .rates td:not(.muted) {
     font-weight: 600;
