@@ -1,9 +1,4 @@
-import {
-  DRONE_RANGES,
-  DRONE_STATUSES,
-  type Drone,
-  type DroneStatus,
-} from '../drone/drone';
+import { DRONE_RANGES, DRONE_STATUSES, type Drone } from '../drone/drone';
 import { formatOptionalQuantity } from '../drone/fieldRows';
 import {
   CLASS_LABELS,
@@ -12,6 +7,7 @@ import {
   STATUS_LABELS,
 } from '../drone/labels';
 import { formatListWeight } from '../drone/weight';
+import { countDronesByStatus } from '../fleet/fleetRows';
 import { formatNumber, joinParts } from '../formatting';
 import {
   renderMasthead,
@@ -28,14 +24,13 @@ const TILE_GAP = 6;
 
 /** The summary is SVG, not CSS, so that its white text keeps its fill when backgrounds are not printed. */
 function renderSummary(drones: Drone[]): Html {
-  const formatStatusCount = (status: DroneStatus): string =>
-    formatNumber(drones.filter(drone => drone.status === status).length);
-  const headline = `${formatStatusCount('ready')} of ${formatNumber(drones.length)} ready to fly`;
+  const counts = countDronesByStatus(drones);
+  const headline = `${formatNumber(counts.ready)} of ${formatNumber(drones.length)} ready to fly`;
   const tiles = DRONE_STATUSES.map(
     (status, index) =>
       html`<g transform="translate(${18 + index * (TILE_WIDTH + TILE_GAP)} 68)">
         <rect width="${TILE_WIDTH}" height="46" rx="9" fill-opacity="0.14" />
-        <text class="count" x="11" y="22">${formatStatusCount(status)}</text>
+        <text class="count" x="11" y="22">${formatNumber(counts[status])}</text>
         <text x="11" y="36">${STATUS_LABELS[status]}</text>
       </g>`,
   );
