@@ -119,8 +119,12 @@ function mergeRun(document: CliDocument, run: CliRun): void {
   }
 }
 
-export function parseCliDocument(text: string): CliDocument {
-  const runs = scanCliRuns(text);
+/** Lines that match skippedLinePattern are left out unread. */
+export function parseCliDocument(
+  text: string,
+  skippedLinePattern?: RegExp,
+): CliDocument {
+  const runs = scanCliRuns(text, skippedLinePattern);
   const headers = runs.map(run => run.header);
   const header = headers.filter(Boolean).pop() ?? null;
   const lastOtherBuildIndex = headers

@@ -100,7 +100,7 @@ export class CliRun {
   }
 
   selectProfile(kind: ProfileKind, profileNumber: number): void {
-    if (kind === 'rate' && hasNestedRateProfiles(this.header)) {
+    if (this.isNested(kind)) {
       this.selectNestedRateProfile(profileNumber);
       return;
     }
@@ -126,7 +126,7 @@ export class CliRun {
   /** Returns null when the run does not show which profile is active. */
   getActiveNumber(kind: ProfileKind): number | null {
     const { sections, selectedNumber, isRestored } = this.profiles[kind];
-    if (kind === 'rate' && hasNestedRateProfiles(this.header)) {
+    if (this.isNested(kind)) {
       const pidNumber = this.getActiveNumber('pid');
       return pidNumber === null
         ? null
@@ -136,6 +136,15 @@ export class CliRun {
     return isRestored || (sections.size <= 1 && !mayLackProfiles)
       ? selectedNumber
       : null;
+  }
+
+  /** Whether profiles of this kind belong to the selected PID profile. */
+  private isNested(kind: ProfileKind): boolean {
+    return (
+      kind === 'rate' &&
+      hasNestedRateProfiles(this.header) &&
+      this.profiles.pid.selectedNumber !== null
+    );
   }
 
   private printsAllProfiles(): boolean {

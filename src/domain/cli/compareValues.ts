@@ -37,8 +37,12 @@ function isChangeFromOmitted(
   listing: ValueSet,
   omitting: ValueSet,
 ): boolean {
-  if (omitting.omission !== 'default') {
-    return omitting.omission === 'absent';
+  if (omitting.omission === 'unknown') {
+    return false;
+  }
+  if (omitting.omission === 'absent') {
+    // Builds differ in how many unassigned pins and DMA channels they list.
+    return listing.values.get(name) !== 'NONE';
   }
   if (!listing.isDump) {
     return true;

@@ -50,6 +50,20 @@ export interface CliOutput extends PowerSettings {
   activeRateProfileIndex: number | null;
 }
 
+/** Every setting that an import reads starts with one of these. */
+const READ_SETTING_PREFIXES =
+  'roll_|pitch_|yaw_|rc_|rate|quickrates_|thr|tpa_|ez_|bat|force_battery|motor_kv|name|craft_name';
+const UNREAD_COMMANDS =
+  'resource|timer|dma|feature|beeper|serial|aux|adjrange|led|color|mode_color|servo|vtx|vtxtable|osd_layout|wp|logic';
+/** Most lines of a dump. Skipping them keeps an import fast without a JIT. */
+const UNREAD_LINE_PATTERN = new RegExp(
+  `^(?:set (?!${READ_SETTING_PREFIXES})\\w+ =|(?:${UNREAD_COMMANDS}) )`,
+  'i',
+);
+
+/** Setting names join words with underscores, unlike the "set x = 1" of prose. */
+const ANY_SETTING_PATTERN = /^[^\S\r\n]*set +[a-z\d]+_\w+ *= *[\w-]/im;
+
 const UNSUPPORTED_FIRMWARE_REASON =
   'Rates can’t be read from this firmware, because its rate settings may mean something else. Quadbay reads Betaflight from 3.1, EmuFlight and INAV.';
 
@@ -106,24 +120,9 @@ function readFallbackRates(
   );
 }
 
-function hasCliSettings(document: CliDocument): boolean {
-  const { global, unnumberedRates, profiles } = document;
-  const sections = [
-    global,
-    unnumberedRates,
-    ...Object.values(profiles).flatMap(group => [...group.sections.values()]),
-  ];
-  // Setting names join words with underscores, unlike the "set x = 1" of prose.
-  return sections.some(({ settings }) =>
-    [...settings].some(
-      ([name, value]) => name.includes('_') && /^[\w-]/.test(value),
-    ),
-  );
-}
-
 /** Reads the output of `diff` or `dump`. Whatever is unknown is null. */
 export function parseCliOutput(text: string): CliOutput {
-  const document = parseCliDocument(text);
+  const document = parseCliDocument(text, UNREAD_LINE_PATTERN);
   const { header } = document;
   const kind = header?.firmware === 'INAV' ? 'pid' : 'rate';
   const { sections, activeIndex } = document.profiles[kind];
@@ -141,7 +140,7 @@ export function parseCliOutput(text: string): CliOutput {
   const activeRates =
     activeProfile ?? readFallbackRates(document, rateProfiles);
   return {
-    isCliOutput: header !== null || hasCliSettings(document),
+    isCliOutput: header !== null || ANY_SETTING_PATTERN.test(text),
     fcFirmware: header?.firmware ?? null,
     firmwareName: header?.firmwareName ?? null,
     fcVersion: header?.versionText ?? null,

@@ -1,3 +1,5 @@
+import { unescapeMarkdown } from './unescapeMarkdown';
+
 const SECRET_NAME_PATTERNS = [
   // Radio binding
   'expresslrs_uid',
@@ -49,10 +51,11 @@ export function redactCliText(text: string): RedactedCliText {
   const keptLines: string[] = [];
   let isRemoved = false;
   for (const line of lines) {
+    const plainLine = unescapeMarkdown(line);
     isRemoved =
-      isSecret(line) ||
-      CRAFT_NAME_PATTERN.test(line) ||
-      (isRemoved && CONTINUATION_PATTERN.test(line));
+      isSecret(plainLine) ||
+      CRAFT_NAME_PATTERN.test(plainLine) ||
+      (isRemoved && CONTINUATION_PATTERN.test(plainLine));
     if (!isRemoved) {
       keptLines.push(line);
     }

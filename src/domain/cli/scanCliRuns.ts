@@ -1,5 +1,6 @@
 import { CliRun } from './cliRun';
 import type { ProfileKind } from './cliSection';
+import { unescapeMarkdown } from './unescapeMarkdown';
 import { isBetaflightAtLeast, parseVersionHeader } from './versionHeader';
 
 const SETTING_PATTERN = /^set\s+(\w+)\s*=\s*(.*)/i;
@@ -16,9 +17,6 @@ const SELECTOR_KINDS = new Map<string, ProfileKind>([
 ]);
 
 function removeComment(value: string, isName: boolean): string {
-  if (!value.includes('#')) {
-    return value;
-  }
   // A name can hold the mark itself, as in "Quad #2".
   const commentIndex = value.search(isName ? /\s#\s/ : /#/);
   return commentIndex < 0 ? value : value.slice(0, commentIndex).trim();
@@ -30,6 +28,9 @@ class CliScanner {
 
   /** isUnterminated is true for a last line that may be truncated. */
   scanLine(line: string, isUnterminated: boolean): void {
+    if (line === '') {
+      return;
+    }
     const setting = SETTING_PATTERN.exec(line);
     if (setting) {
       this.scanSetting(setting[1] ?? '', setting[2] ?? '', isUnterminated);
@@ -91,9 +92,7 @@ class CliScanner {
     isUnterminated: boolean,
   ): void {
     const name = printedName.toLowerCase();
-    const value = printedValue.includes('#')
-      ? removeComment(printedValue, name.endsWith('name'))
-      : printedValue;
+    const value = removeComment(printedValue, name.endsWith('name'));
     const section = this.run.addSetting(name, value);
     if (isUnterminated && value === printedValue) {
       section.unterminatedName = name;
@@ -184,21 +183,26 @@ class CliScanner {
   }
 }
 
-/** Splits text into runs, and each run into its sections. */
-export function scanCliRuns(text: string): CliRun[] {
+/**
+ * Splits text into runs, and each run into its sections. Lines that match
+ * skippedLinePattern are left out unread.
+ */
+export function scanCliRuns(
+  text: string,
+  skippedLinePattern?: RegExp,
+): CliRun[] {
   const scanner = new CliScanner();
-  const lines = text.split(/\r\n?|\n/);
-  const lastLine = lines.pop() ?? '';
+  const lines = text.split(text.includes('\n') ? '\n' : '\r');
+  const lastLine = unescapeMarkdown(lines.pop() ?? '').trim();
   for (const line of lines) {
-    const trimmedLine = line.trim();
-    if (trimmedLine !== '') {
-      scanner.scanLine(trimmedLine, false);
+    if (!skippedLinePattern?.test(line)) {
+      scanner.scanLine(unescapeMarkdown(line).trim(), false);
     }
   }
-  if (lastLine.trim() === '#') {
+  if (lastLine === '#') {
     scanner.scanFinalMark(lines[lines.length - 1]?.trim() ?? '');
-  } else if (lastLine.trim() !== '') {
-    scanner.scanLine(lastLine.trim(), true);
+  } else {
+    scanner.scanLine(lastLine, true);
   }
   return scanner.runs;
 }
