@@ -123,7 +123,7 @@ function startBackupDevice(platform: TestPlatform, chunkByteCount?: number) {
         drones.push({ ...drone, photoUri });
       }
       await database.write(sql =>
-        insertFleetRecords(sql, { ...records, drones }),
+        insertFleetRecords(sql, { ...records, drones }, async () => {}),
       );
     },
     /** Rejects when a drone's photo file is missing. */

@@ -15,8 +15,8 @@ export class NewerBackupError extends UserFacingError {
   }
 }
 
-export function createForeignFileError(): InvalidBackupError {
+export function createForeignFileError(cause: string): InvalidBackupError {
   return new InvalidBackupError(
-    'Choose a file that was made with Export backup.',
+    `${cause} Choose a file that was made with Export backup.`,
   );
 }

@@ -44,6 +44,10 @@ export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+export function countAllRecords(records: FleetRecords): number {
+  return Object.values(records).reduce((sum, items) => sum + items.length, 0);
+}
+
 export function collectIds(items: { id: string }[]): Set<string> {
   return new Set(items.map(({ id }) => id));
 }

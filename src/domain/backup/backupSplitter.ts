@@ -106,7 +106,7 @@ export class BackupSplitter {
     }
     const character = chunk[pattern.lastIndex - 1];
     if (this.depth === 0 && character !== '{') {
-      throw createForeignFileError();
+      throw createForeignFileError('It is another kind of file.');
     }
     const isPhotoValue = this.followsPhotoKey;
     this.followsPhotoKey = false;

@@ -247,7 +247,7 @@ describe('refusals', () => {
     [
       'drones.0.power.cells',
       'six',
-      'Drone “Fiver”, Cell count: Missing or not readable.',
+      'Drone “Fiver”, Cell count: Must be a number.',
     ],
     [
       'drones.0.rates.yaw.expo',
@@ -257,9 +257,10 @@ describe('refusals', () => {
     [
       'logEntries.0.date',
       '2026-02-30',
-      'Logbook entry “2026-02-30”, date: Missing or not readable.',
+      'Logbook entry “2026-02-30”, date: Must be written like 2026-12-31.',
     ],
-    ['batteryPacks.1', null, 'Pack 2: Missing or not readable.'],
+    ['batteryPacks.1', null, 'Pack 2: Missing.'],
+    ['drones.0.id', '', 'Drone “Fiver”, id: Not a valid value.'],
     ['photos', {}, 'Its list of photos is not readable.'],
   ])('%s %j is refused with its cause', async (path, value, detail) => {
     await expect(parseWithValue(path, value)).rejects.toMatchObject({

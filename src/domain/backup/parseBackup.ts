@@ -36,7 +36,9 @@ const exportedAtSchema = timestampSchema.nullable().catch(null);
 function parseEnvelope(json: unknown): BackupDocument {
   const { data: envelope } = envelopeSchema.safeParse(json);
   if (!envelope) {
-    throw createForeignFileError();
+    throw createForeignFileError(
+      'It has no schema version or no list of drones.',
+    );
   }
   if (envelope.schemaVersion > CURRENT_SCHEMA_VERSION) {
     throw new NewerBackupError(envelope.schemaVersion);
@@ -44,7 +46,7 @@ function parseEnvelope(json: unknown): BackupDocument {
   assertWithinLimit('droneCount', envelope.drones.length);
   const { drones } = envelope;
   if (!drones.every(isJsonObject)) {
-    throw createForeignFileError();
+    throw new InvalidBackupError('Its list of drones is not readable.');
   }
   return { ...envelope, drones };
 }

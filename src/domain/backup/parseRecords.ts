@@ -5,12 +5,33 @@ import { normalizeEnums, quoteText } from './enumFields';
 import type { RecordKind } from './recordKinds';
 
 const BATCH_SIZE = 100;
-/** Words the issues for which a schema has no message of its own. */
-const PARSE_OPTIONS = { error: () => 'Missing or not readable' };
+const FORMAT_EXAMPLES: Record<string, string> = {
+  date: '2026-12-31',
+  datetime: '2026-12-31T09:30:00Z',
+};
+const TYPE_LABELS: Record<string, string> = {
+  number: 'a number',
+  string: 'text',
+  boolean: 'true or false',
+};
 
 export interface ParseListener {
   onAdjustment(sentence: string): void;
   onBatchParsed(itemCount: number): Promise<void>;
+}
+
+/** Words an issue for which its schema has no message. */
+function getDefaultMessage(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === undefined || issue.input === null) {
+    return 'Missing';
+  }
+  if (issue.code === 'invalid_format' && issue.format in FORMAT_EXAMPLES) {
+    return `Must be written like ${FORMAT_EXAMPLES[issue.format]}`;
+  }
+  if (issue.code === 'invalid_type' && issue.expected in TYPE_LABELS) {
+    return `Must be ${TYPE_LABELS[issue.expected]}`;
+  }
+  return 'Not a valid value';
 }
 
 /** Such as "Drone “Fiver”", or "Drone 3" when it has no name. */
@@ -47,7 +68,7 @@ function parseItem<Item>(
           ),
         )
       : value;
-  const result = kind.schema.safeParse(input, PARSE_OPTIONS);
+  const result = kind.schema.safeParse(input, { error: getDefaultMessage });
   if (result.success) {
     return result.data;
   }

@@ -1,9 +1,12 @@
 import {
   collectIds,
+  countAllRecords,
   type FleetRecords,
+  type ProgressReporter,
 } from '../../domain/backup/backupFormat';
 import type { StoredKeys } from '../../domain/backup/mergeRecords';
 import type { SqlConnection } from '../../platform/types';
+import type { Table } from '../database/table';
 import {
   batteryPacksTable,
   dronesTable,
@@ -12,6 +15,8 @@ import {
   resistanceReadingsTable,
   snapshotsTable,
 } from '../database/tables';
+
+const RECORDS_PER_PROGRESS_STEP = 200;
 
 export async function selectFleetRecords(
   sql: SqlConnection,
@@ -49,13 +54,33 @@ export async function selectStoredKeys(
 export async function insertFleetRecords(
   sql: SqlConnection,
   records: FleetRecords,
+  reportProgress: ProgressReporter,
 ): Promise<void> {
-  await dronesTable.insertAll(sql, records.drones);
-  await snapshotsTable.insertAll(sql, records.snapshots);
-  await logEntriesTable.insertAll(sql, records.logEntries);
-  await batteryPacksTable.insertAll(sql, records.batteryPacks);
-  await packUsesTable.insertAll(sql, records.packUses);
-  await resistanceReadingsTable.insertAll(sql, records.resistanceReadings);
+  const totalCount = countAllRecords(records);
+  let insertedCount = 0;
+
+  async function insertItems<Item>(
+    table: Table<Item>,
+    items: Item[],
+  ): Promise<void> {
+    for (
+      let start = 0;
+      start < items.length;
+      start += RECORDS_PER_PROGRESS_STEP
+    ) {
+      const batch = items.slice(start, start + RECORDS_PER_PROGRESS_STEP);
+      await table.insertAll(sql, batch);
+      insertedCount += batch.length;
+      await reportProgress(insertedCount / totalCount);
+    }
+  }
+
+  await insertItems(dronesTable, records.drones);
+  await insertItems(snapshotsTable, records.snapshots);
+  await insertItems(logEntriesTable, records.logEntries);
+  await insertItems(batteryPacksTable, records.batteryPacks);
+  await insertItems(packUsesTable, records.packUses);
+  await insertItems(resistanceReadingsTable, records.resistanceReadings);
 }
 
 /** The foreign keys cascade to all other tables. */

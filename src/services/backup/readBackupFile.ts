@@ -112,10 +112,17 @@ async function splitFile(
   return { text, stagedPaths };
 }
 
+/** SQLite's bindings end a text value at U+0000, which would drop the rest after validation. */
+function removeNullCharacters(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
+}
+
 function parseJson(text: string): unknown {
+  // A reviver slows JSON.parse several times over, so it runs only when needed.
+  const reviver = text.includes('\\u0000') ? removeNullCharacters : undefined;
   try {
     // trimStart also removes a byte order mark.
-    return JSON.parse(text.trimStart());
+    return JSON.parse(text.trimStart(), reviver);
   } catch {
     throw new InvalidBackupError('The file is incomplete or damaged.');
   }

@@ -53,6 +53,7 @@ async function addRecords(
   photoPaths: Map<string, string>,
   reportProgress: ProgressReporter,
 ): Promise<void> {
+  const reportPhotoProgress = scaleProgress(reportProgress, 0, 0.5);
   const drones: Drone[] = [];
   for (const drone of records.drones) {
     const stagedPath = photoPaths.get(drone.id);
@@ -65,9 +66,13 @@ async function addRecords(
       fileSystem.moveFile(photoStore.getPath(photoUri), stagedPath),
     );
     drones.push({ ...drone, photoUri });
-    await reportProgress(drones.length / records.drones.length);
+    await reportPhotoProgress(drones.length / records.drones.length);
   }
-  await insertFleetRecords(sql, { ...records, drones });
+  await insertFleetRecords(
+    sql,
+    { ...records, drones },
+    scaleProgress(reportProgress, 0.5, 1),
+  );
 }
 
 export function mergeFleet(
@@ -101,7 +106,7 @@ export async function replaceFleet(
       const safetyPath = await writeSafetyBackup(
         context,
         oldRecords,
-        scaleProgress(reportProgress, 0, 0.7),
+        scaleProgress(reportProgress, 0, 0.5),
       );
       // Failed attempts must not displace the safety backups of earlier restores.
       transaction.rollbackTasks.push(() =>
@@ -114,7 +119,7 @@ export async function replaceFleet(
       transaction,
       backup.records,
       photoPaths,
-      scaleProgress(reportProgress, 0.7, 1),
+      scaleProgress(reportProgress, 0.5, 1),
     );
     return oldRecords.drones;
   });

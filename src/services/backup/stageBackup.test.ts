@@ -98,6 +98,7 @@ test.each([
     JSON.stringify(JSON.parse(FIXTURE), null, '\t').replaceAll('\n', '\r\n'),
   ],
   ['reversed keys', JSON.stringify(JSON.parse(FIXTURE, reverseKeys))],
+  ['U+0000 inside a name', FIXTURE.replace('Fiver', 'Fi\\u0000ver')],
   ['escaped slashes', FIXTURE.replaceAll('/', '\\/')],
   [
     'line breaks in base64',

@@ -1,7 +1,8 @@
 import { InvalidBackupError } from '../../domain/backup/backupErrors';
-import type {
-  FleetRecords,
-  ProgressReporter,
+import {
+  countAllRecords,
+  type FleetRecords,
+  type ProgressReporter,
 } from '../../domain/backup/backupFormat';
 import { assertWithinLimit } from '../../domain/backup/backupLimits';
 import { CURRENT_SCHEMA_VERSION } from '../../domain/backup/migrations';
@@ -59,7 +60,7 @@ async function writeRecords(
   reportProgress: ProgressReporter,
 ): Promise<void> {
   const arrays: [string, object[]][] = Object.entries(records);
-  const totalCount = arrays.reduce((sum, [, items]) => sum + items.length, 0);
+  const totalCount = countAllRecords(records);
   let writtenCount = 0;
   let buffer = `{\n"schemaVersion":${CURRENT_SCHEMA_VERSION},\n"exportedAt":"${getCurrentTimestamp()}"`;
   for (const [name, items] of arrays) {
