@@ -70,6 +70,7 @@ async function checkPhone(): Promise<void> {
 }
 
 checkPhone().catch(error => {
-  console.error(error);
+  // Codegen prints its errors to the standard output, which message omits.
+  console.error(error.stdout ?? '', error.message);
   process.exitCode = 1;
 });
