@@ -33,3 +33,12 @@ export function countCharacters(text: string): number {
 export function truncateText(text: string, characterCount: number): string {
   return Array.from(text).slice(0, characterCount).join('');
 }
+
+/** Shortens the text as far as needed for the result to fit in maxLength characters. */
+export function appendSuffix(
+  text: string,
+  suffix: string,
+  maxLength: number,
+): string {
+  return truncateText(text, maxLength - suffix.length).trimEnd() + suffix;
+}

@@ -5,6 +5,8 @@ export interface CliChange {
   name: string;
   before: string;
   after: string;
+  /** Marks the row that counts settings which one text does not cover. */
+  isUnknown?: true;
 }
 
 /** One side of a comparison. */
@@ -88,6 +90,7 @@ function listUnknownRows(before: ValueSet, after: ValueSet): CliChange[] {
     .map(({ count, ...cells }) => ({
       name: `${formatCount(count, 'setting')} not compared`,
       ...cells,
+      isUnknown: true,
     }));
 }
 

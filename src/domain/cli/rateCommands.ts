@@ -81,10 +81,6 @@ export function getRateCommandsUnavailableReason(
     : `${fcFirmware} ${fcVersion} lacks the settings for these ${rates.rateType} rates.`;
 }
 
-export function canCopyRateCommands(software: Firmware, rates: Rates): boolean {
-  return getRateCommandsUnavailableReason(software, rates) === null;
-}
-
 /** Orders the values by column and then by axis, with throttle expo last. */
 function listOrderedValues(rates: Rates): RateValue[] {
   const rateValues = listRateValues(rates);

@@ -1,4 +1,5 @@
 import { formatTimestampDate } from '../dates';
+import { joinParts } from '../formatting';
 import { formatQuantity, type NumberRange } from '../input/numberRange';
 import { DRONE_RANGES, type Drone } from './drone';
 import {
@@ -9,7 +10,7 @@ import {
   STATUS_LABELS,
   type DroneFieldKey,
 } from './labels';
-import { formatWeight, type WeightUnit } from './weight';
+import { formatListWeight, formatWeight, type WeightUnit } from './weight';
 
 // The labelled values of a drone, for the detail tabs and the report.
 
@@ -96,4 +97,19 @@ export function formatPwmSetting({ software }: Drone): string {
   return software.escPwmKhz === null
     ? ''
     : formatPwmFrequency(software.escPwmKhz);
+}
+
+/** Such as "Freestyle · Apex 5". */
+export function formatDroneSubtitle(drone: Drone): string {
+  return joinParts([CLASS_LABELS[drone.droneClass], drone.frame]);
+}
+
+/** The recorded ones of cell count, weight and prop size, for a card. */
+export function listDroneTags(drone: Drone, unit: WeightUnit): string[] {
+  const tags = [
+    formatOptionalQuantity(drone.power.cells, DRONE_RANGES.cells),
+    formatListWeight(drone, unit) ?? '',
+    drone.propSizeIn === null ? '' : `${drone.propSizeIn}″`,
+  ];
+  return tags.filter(tag => tag !== '');
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { countCharacters, formatNumber } from '../formatting';
 import type { NumberRange } from './numberRange';
 import { parseNumberInput, type NumberInputResult } from './parseNumberInput';
+import { removeNullCharacters } from './removeNullCharacters';
 
 // Schemas that turn the text of a form field into its stored value. A field
 // whose text is untouched keeps its stored value, even past an input limit.
@@ -46,6 +47,7 @@ export function createTextInputSchema(
 ): z.ZodType<string, string> {
   return z
     .string()
+    .overwrite(removeNullCharacters)
     .refine(
       text => text === storedText || countCharacters(text.trim()) <= maxLength,
       `Use at most ${formatNumber(maxLength)} characters`,
@@ -60,6 +62,7 @@ export function createNameSchema(
 ): z.ZodString {
   return z
     .string(missingMessage)
+    .overwrite(removeNullCharacters)
     .trim()
     .min(1, missingMessage)
     .refine(

@@ -51,22 +51,22 @@ export function addFlightTotals(
   };
 }
 
+/** Without today, the last flight is an absolute date, as print needs. */
 export function listFlightTotalRows(
   drone: Drone,
   summary: LogSummary,
-  today: CalendarDate,
+  today?: CalendarDate,
 ): FieldRow[] {
   const { packCount, durationSeconds, lastFlownOn } = summary;
+  const formatDay = (date: CalendarDate): string =>
+    today ? formatRelativeDate(date, today) : formatDate(date);
   return [
     {
       label: 'Packs flown',
       value: formatNumber((drone.startingPackCount ?? 0) + packCount),
     },
     { label: 'Flight time', value: formatDuration(durationSeconds) },
-    {
-      label: 'Last flown',
-      value: lastFlownOn ? formatRelativeDate(lastFlownOn, today) : '',
-    },
+    { label: 'Last flown', value: lastFlownOn ? formatDay(lastFlownOn) : '' },
   ];
 }
 

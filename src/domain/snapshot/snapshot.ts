@@ -1,6 +1,15 @@
 import * as z from 'zod';
-import { timestampSchema } from '../dates';
+import { createId } from '../createId';
+import {
+  formatDate,
+  formatTimestamp,
+  getCurrentTimestamp,
+  getToday,
+  timestampSchema,
+} from '../dates';
 import { FC_FIRMWARES, MAX_NAME_LENGTH } from '../drone/drone';
+import { formatFirmware } from '../drone/labels';
+import { joinParts } from '../formatting';
 import { createNameSchema } from '../input/inputSchemas';
 import { idSchema } from '../input/recordSchemas';
 
@@ -20,5 +29,33 @@ export type Snapshot = z.output<typeof snapshotSchema>;
 export type SnapshotSummary = Omit<Snapshot, 'text'>;
 
 /** A snapshot that waits in the form until its drone is saved. */
-export const pendingSnapshotSchema = snapshotSchema.omit({ droneId: true });
-export type PendingSnapshot = z.output<typeof pendingSnapshotSchema>;
+export type PendingSnapshot = Omit<Snapshot, 'droneId'>;
+
+export const snapshotLabelSchema = snapshotSchema.pick({ label: true });
+
+export function getDefaultSnapshotLabel(): string {
+  return `Tune of ${formatDate(getToday())}`;
+}
+
+export function createPendingSnapshot(
+  label: string,
+  text: string,
+  { fcFirmware, fcVersion }: Pick<Snapshot, 'fcFirmware' | 'fcVersion'>,
+): PendingSnapshot {
+  return {
+    id: createId(),
+    label,
+    createdAt: getCurrentTimestamp(),
+    fcFirmware,
+    fcVersion,
+    text,
+  };
+}
+
+export function formatSnapshotSource(snapshot: SnapshotSummary): string {
+  const { createdAt, fcFirmware, fcVersion } = snapshot;
+  return joinParts([
+    formatTimestamp(createdAt),
+    fcFirmware && formatFirmware(fcFirmware, fcVersion ?? ''),
+  ]);
+}

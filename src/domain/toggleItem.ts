@@ -1,0 +1,6 @@
+/** Returns a copy of the list with the item removed if present, and appended otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
