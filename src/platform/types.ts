@@ -176,6 +176,8 @@ export interface Platform {
   DatePicker: ComponentType<DatePickerProps>;
   /** A hook that returns the system's text size factor; 1 is the default size. */
   useFontScale(): number;
+  /** Makes the system's alerts, keyboard and pickers follow the app's theme. */
+  setSystemTheme(theme: 'system' | 'light' | 'dark'): void;
   appVersion: string;
   /** ISO 3166 code of the device's region, such as "US", or null when it has none. */
   regionCode: string | null;

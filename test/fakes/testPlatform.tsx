@@ -37,6 +37,7 @@ export interface DeviceState {
   renderedHtml: string[];
   hapticEffects: HapticEffect[];
   systemSettingsOpenCount: number;
+  systemTheme: string;
 }
 
 export interface TestPlatform extends Platform {
@@ -80,6 +81,7 @@ export async function createTestPlatform(): Promise<TestPlatform> {
     renderedHtml: [],
     hapticEffects: [],
     systemSettingsOpenCount: 0,
+    systemTheme: 'system',
   };
   let cacheFileCount = 0;
 
@@ -97,8 +99,8 @@ export async function createTestPlatform(): Promise<TestPlatform> {
     device,
     fileSystem,
     async openDatabase() {
-      // export() reopens the database, which discards an open transaction as a killed process does.
-      sqlDatabase.export();
+      // A killed process loses its open transaction. The savepoint makes sure that there is one.
+      sqlDatabase.exec('SAVEPOINT restart; ROLLBACK');
       return createSqlJsConnection(sqlDatabase, faults);
     },
     keyValueStore: {
@@ -185,6 +187,9 @@ export async function createTestPlatform(): Promise<TestPlatform> {
     PdfViewer: TestPdfViewer,
     DatePicker: TestDatePicker,
     useFontScale: () => 1,
+    setSystemTheme(theme) {
+      device.systemTheme = theme;
+    },
     appVersion: '1.0.0 (1)',
     regionCode: 'GB',
   };

@@ -1,5 +1,10 @@
 import { TurboModuleRegistry } from 'react-native';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  writeFile: jest.fn(),
+}));
+
 // Only the native module is replaced, so the library's iOS code path runs.
 const nativeModule = { pick: jest.fn(), writeDocuments: jest.fn() };
 jest

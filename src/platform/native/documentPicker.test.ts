@@ -1,4 +1,10 @@
+import { writeFile } from '@dr.pogodin/react-native-fs';
 import { TurboModuleRegistry } from 'react-native';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  writeFile: jest.fn(),
+}));
 
 // Only the native module is replaced, so the library's Android code path runs.
 const nativeModule = {
@@ -46,6 +52,12 @@ describe('pickFile', () => {
     await expect(documentPicker.pickFile()).rejects.toThrow(
       'No data was copied',
     );
+  });
+
+  test('returns an empty file for an empty document', async () => {
+    nativeModule.pick.mockResolvedValue([{ uri: CONTENT_URI, size: 0 }]);
+    const path = await documentPicker.pickFile();
+    expect(writeFile).toHaveBeenCalledWith(path, '');
   });
 
   test.each(['OPERATION_CANCELED', 'ASYNC_OP_IN_PROGRESS'])(

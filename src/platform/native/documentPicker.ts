@@ -1,3 +1,4 @@
+import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -22,12 +23,22 @@ function ignoreCancel(error: unknown): null {
   throw error;
 }
 
+async function createEmptyFile(): Promise<string> {
+  const path = `${CachesDirectoryPath}/empty-file`;
+  await writeFile(path, '');
+  return path;
+}
+
 export const documentPicker: DocumentPicker = {
   async pickFile() {
     // Some Android providers label JSON as text/plain or application/octet-stream.
     const files = await pick({ type: types.allFiles }).catch(ignoreCancel);
     if (files === null) {
       return null;
+    }
+    if (files[0].size === 0) {
+      // On Android, keepLocalCopy fails for an empty file.
+      return createEmptyFile();
     }
     const [copy] = await keepLocalCopy({
       files: [{ uri: files[0].uri, fileName: 'picked-file' }],

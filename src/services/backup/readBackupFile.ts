@@ -10,6 +10,7 @@ import {
 } from '../../domain/backup/backupSplitter';
 import { quoteText } from '../../domain/backup/enumFields';
 import { parseBackup } from '../../domain/backup/parseBackup';
+import { removeNullCharacters } from '../../domain/input/removeNullCharacters';
 import type { FileSystem } from '../../platform/types';
 import { scaleProgress } from './progress';
 
@@ -112,14 +113,13 @@ async function splitFile(
   return { text, stagedPaths };
 }
 
-/** SQLite's bindings end a text value at U+0000, which would drop the rest after validation. */
-function removeNullCharacters(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
+function cleanJsonValue(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? removeNullCharacters(value) : value;
 }
 
 function parseJson(text: string): unknown {
   // A reviver slows JSON.parse several times over, so it runs only when needed.
-  const reviver = text.includes('\\u0000') ? removeNullCharacters : undefined;
+  const reviver = text.includes('\\u0000') ? cleanJsonValue : undefined;
   try {
     // trimStart also removes a byte order mark.
     return JSON.parse(text.trimStart(), reviver);

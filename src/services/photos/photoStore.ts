@@ -1,4 +1,5 @@
 import { createId } from '../../domain/createId';
+import { getPhotoDirectory, getPhotoPath } from '../../domain/drone/photoPath';
 import { UserFacingError } from '../../domain/errors';
 import { BYTES_PER_MEGABYTE, MAX_PHOTO_BYTES } from '../../domain/limits';
 import type { FileSystem, ImageResizer } from '../../platform/types';
@@ -27,8 +28,9 @@ export function createPhotoStore(
   fileSystem: FileSystem,
   imageResizer: ImageResizer,
 ): PhotoStore {
-  const directory = `${fileSystem.documentsDirectory}/photos`;
-  const getPath = (fileName: string): string => `${directory}/${fileName}`;
+  const directory = getPhotoDirectory(fileSystem.documentsDirectory);
+  const getPath = (fileName: string): string =>
+    getPhotoPath(fileSystem.documentsDirectory, fileName);
 
   async function createFile(
     writeFile: (path: string) => Promise<void>,

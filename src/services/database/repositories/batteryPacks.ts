@@ -1,4 +1,5 @@
 import type {
+  BatteryPack,
   PackWithCycles,
   ResistanceReading,
 } from '../../../domain/battery/batteryPack';
@@ -45,4 +46,16 @@ export async function selectReadings(
     [packId],
   );
   return rows.map(resistanceReadingsTable.parseRow);
+}
+
+export async function updateChargeStates(
+  sql: SqlConnection,
+  packs: BatteryPack[],
+): Promise<void> {
+  for (const { id, chargeState, chargeStateChangedAt } of packs) {
+    await sql.run(
+      'UPDATE batteryPacks SET chargeState = ?, chargeStateChangedAt = ? WHERE id = ?',
+      [chargeState, chargeStateChangedAt, id],
+    );
+  }
 }

@@ -1,3 +1,4 @@
+import type { PackUse } from '../../../domain/battery/batteryPack';
 import type { CalendarDate } from '../../../domain/dates';
 import type { LogEntry, TimelineEntry } from '../../../domain/logbook/logEntry';
 import type { MonthlyPackCount } from '../../../domain/logbook/monthlyPackCounts';
@@ -64,8 +65,16 @@ export function selectMonthlyPackCounts(
   );
 }
 
-function deletePackUses(sql: SqlConnection, entryId: string): Promise<void> {
-  return sql.run('DELETE FROM packUses WHERE entryId = ?', [entryId]);
+/** Resolves to the ids of the packs that the entry used. */
+async function deletePackUses(
+  sql: SqlConnection,
+  entryId: string,
+): Promise<string[]> {
+  const uses = await sql.query<PackUse>(
+    'DELETE FROM packUses WHERE entryId = ? RETURNING packId',
+    [entryId],
+  );
+  return uses.map(use => use.packId);
 }
 
 export async function upsertEntry(
@@ -80,10 +89,11 @@ export async function upsertEntry(
   );
 }
 
+/** Resolves to the ids of the packs that the entry used. */
 export async function deleteEntry(
   sql: SqlConnection,
   entryId: string,
-): Promise<void> {
-  await deletePackUses(sql, entryId);
+): Promise<string[]> {
   await logEntriesTable.deleteById(sql, entryId);
+  return deletePackUses(sql, entryId);
 }

@@ -1,0 +1,15 @@
+import { createAction } from '@reduxjs/toolkit';
+import { getCurrentTimestamp } from '../domain/dates';
+import type { FleetRecords, RecordChanges } from '../domain/recordChanges';
+
+// SQLite is the source of truth: these actions follow a read or a committed write.
+
+export const recordsLoaded = createAction<FleetRecords>('records/loaded');
+
+export const recordsChanged = createAction(
+  'records/changed',
+  (changes: RecordChanges) => ({
+    payload: changes,
+    meta: { changedAt: getCurrentTimestamp() },
+  }),
+);
