@@ -1,0 +1,92 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADII, SPACING } from '../../theme/theme';
+import { createStylesHook, useTheme } from '../../theme/ThemeContext';
+import { AppText } from '../AppText';
+
+export const INPUT_HEIGHT = 48;
+
+export interface FieldProps {
+  /** Omitted where a table heading labels the field. */
+  label?: string;
+  error?: string;
+  /** Shown when there is no error. It does not block a save. */
+  warning?: string | null;
+  hint?: string;
+}
+
+interface FieldFrameProps extends FieldProps, PropsWithChildren {
+  isFocused?: boolean;
+  /** A button beside the box. */
+  accessory?: ReactNode;
+}
+
+export function FieldLabel({ label }: { label: string }): ReactElement {
+  return (
+    <AppText variant="label" color="foregroundMuted">
+      {label}
+    </AppText>
+  );
+}
+
+/** The label, the box and the message that every kind of field shares. */
+export function Field({
+  label,
+  error,
+  warning,
+  hint,
+  isFocused,
+  accessory,
+  children,
+}: FieldFrameProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const problem = error ?? warning;
+  const problemColor = error ? 'danger' : 'warning';
+  const idleColor = isFocused ? 'accent' : 'outline';
+  return (
+    <View style={styles.field}>
+      {label && <FieldLabel label={label} />}
+      <View style={styles.row}>
+        <View
+          style={[
+            styles.box,
+            { borderColor: colors[problem ? problemColor : idleColor] },
+          ]}
+        >
+          {children}
+        </View>
+        {accessory}
+      </View>
+      {problem ? (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="detail"
+          color={problemColor}
+        >
+          {problem}
+        </AppText>
+      ) : null}
+      {!problem && hint && (
+        <AppText variant="detail" color="foregroundMuted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  field: { gap: 5 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  box: {
+    flex: 1,
+    minHeight: INPUT_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.input,
+    borderWidth: 1,
+    backgroundColor: colors.surfaceInset,
+  },
+}));

@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { DARK_THEME, LIGHT_THEME, type Theme } from './theme';
+
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Builds a style sheet for each theme and returns a hook that picks the current one. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
