@@ -1,0 +1,83 @@
+import { useMemo, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Badge, Tag } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card, DividedRows } from '../../components/Card';
+import { Columns } from '../../components/layout/Stack';
+import { QueryFallback } from '../../components/QueryFallback';
+import { ValueRow } from '../../components/ValueRows';
+import type { Drone } from '../../domain/drone/drone';
+import { createEntry } from '../../domain/logbook/logEntry';
+import {
+  getServiceStatus,
+  listFlightTotalRows,
+  type ServiceStatus,
+} from '../../domain/logbook/logSummary';
+import { useQuery } from '../../hooks/useQuery';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector, useToday } from '../../store/hooks';
+import { selectLogSummary } from '../../store/selectors/recordSelectors';
+import { loadTimelinePage } from '../../store/thunks/logbookThunks';
+import { EntryRow } from './EntryRow';
+
+const LATEST_ENTRY_COUNT = 3;
+
+function ServiceLabel({ isDue, label }: ServiceStatus): ReactElement {
+  return isDue ? (
+    <Badge label={label} icon="wrench-clock" color="warning" />
+  ) : (
+    <Tag label={label} />
+  );
+}
+
+/** A drone's totals and latest entries, for the General tab. */
+export function LogbookCard({ drone }: { drone: Drone }): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const droneId = drone.id;
+  const summary = useAppSelector(state => selectLogSummary(state, droneId));
+  const query = useQuery(
+    'logEntries',
+    useMemo(
+      () => loadTimelinePage({ droneId, limit: LATEST_ENTRY_COUNT }),
+      [droneId],
+    ),
+  );
+  const service = getServiceStatus(drone, summary, today);
+
+  function addEntry(): void {
+    const isServiceDue = service?.isDue ?? false;
+    const needsRepair = isServiceDue || drone.status === 'maintenance';
+    const entry = createEntry(droneId, needsRepair ? 'repair' : 'crash', {
+      resetsService: isServiceDue,
+    });
+    navigation.navigate('EntryForm', { entry, isNew: true });
+  }
+
+  return (
+    <Card title="Logbook" accessory={service && <ServiceLabel {...service} />}>
+      <DividedRows>
+        {listFlightTotalRows(drone, summary, today).map(row => (
+          <ValueRow key={row.label} {...row} />
+        ))}
+        {query.data?.map(entry => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+      </DividedRows>
+      {query.hasFailed && <QueryFallback query={query} />}
+      {query.data?.length === 0 && (
+        <AppText variant="detail" color="foregroundMuted">
+          Flights, crashes, repairs and part changes appear here.
+        </AppText>
+      )}
+      <Columns>
+        <Button variant="outline" label="Add entry" onPress={addEntry} />
+        <Button
+          variant="outline"
+          label="Timeline"
+          onPress={() => navigation.navigate('Logbook', { droneId })}
+        />
+      </Columns>
+    </Card>
+  );
+}
