@@ -10,7 +10,8 @@ const EXECUTABLE_NAMES = [
 
 /** Returns the path of the Chromium executable, from CHROMIUM_PATH or else from PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH } = process.env;
+  const searchPath: string = process.env.PATH ?? '';
   if (CHROMIUM_PATH) {
     if (!existsSync(CHROMIUM_PATH)) {
       throw new Error(
@@ -20,7 +21,7 @@ export function findChromium(): string {
     return CHROMIUM_PATH;
   }
   const executablePath = EXECUTABLE_NAMES.flatMap(name =>
-    PATH.split(delimiter).map(directory => join(directory, name)),
+    searchPath.split(delimiter).map(directory => join(directory, name)),
   ).find(path => existsSync(path));
   if (executablePath === undefined) {
     throw new Error(
