@@ -1,10 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findChromium';
-import { OFFLINE_ARGUMENTS } from './dev/pdf/printPdf';
 
 // Not the port of `npm run dev`, so that both can run at once.
 const PORT = Number(process.env.PREVIEW_PORT ?? 3101);
-const VITE_OPTIONS = `--config dev/vite.config.mts --configLoader runner --outDir ../build/preview-${PORT}`;
+const VITE_OPTIONS = `--config dev/vite.config.mts --outDir ../build/preview-${PORT}`;
 
 export default defineConfig({
   timeout: 120_000,
@@ -17,7 +16,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium(), args: OFFLINE_ARGUMENTS },
+    launchOptions: {
+      executablePath: findChromium(),
+      // The app is offline, so only the preview server is reachable.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

@@ -4,7 +4,7 @@ import type { PrintRequest } from './printRequest';
 
 const POINTS_PER_INCH = 72;
 
-export const OFFLINE_ARGUMENTS = [
+const OFFLINE_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-quic',
