@@ -25,6 +25,11 @@
   outline: none;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background: #fff !important;
+}
+
 html {
   height: 100%;
   display: grid;
@@ -105,8 +110,8 @@ body > div[style*='safe-area-inset'] {
   overflow: auto;
   overflow-wrap: anywhere;
   border-radius: 24px;
-  background: light-dark(#fff, #1b2540);
-  color: light-dark(#1a1d26, #ecf0f6);
+  background: Canvas;
+  color: CanvasText;
 }
 .dialog h2 {
   margin: 0;
@@ -127,11 +132,11 @@ body > div[style*='safe-area-inset'] {
   padding: 0 10px;
   border: 0;
   background: none;
-  color: light-dark(#0b5fe8, #00d4ff);
+  color: LinkText;
   font: 14px Inter-SemiBold;
 }
 .dialog button.destructive {
-  color: light-dark(#c21f2b, #ff8a8a);
+  color: color-mix(in srgb, #e5202e 75%, CanvasText);
 }
 
 .date-input {

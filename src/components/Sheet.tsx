@@ -79,17 +79,14 @@ function SheetPanel({
   });
 
   return (
-    <GestureHandlerRootView
-      style={[styles.root, { paddingTop: insets.top + MIN_TOUCH_SIZE }]}
-    >
-      <Animated.View style={[styles.scrim, { opacity: scrimOpacity }]}>
-        <Pressable
-          role="button"
-          aria-label="Close"
-          onPress={() => close()}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
+    <GestureHandlerRootView style={styles.root}>
+      <Animated.View style={[styles.scrim, { opacity: scrimOpacity }]} />
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={() => close()}
+        style={[styles.outside, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
+      />
       <Animated.View
         onAccessibilityEscape={() => close()}
         style={[
@@ -159,7 +156,8 @@ export function SheetList<Item>(props: FlatListProps<Item>): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  root: { flex: 1, justifyContent: 'flex-end' },
+  root: { flex: 1 },
+  outside: { flex: 1 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,

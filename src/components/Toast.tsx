@@ -4,8 +4,10 @@ import {
   useContext,
   useEffect,
   useState,
+  type Dispatch,
   type PropsWithChildren,
   type ReactElement,
+  type SetStateAction,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/theme';
@@ -23,9 +25,9 @@ interface ToastRequest {
 }
 
 const CurrentToastContext = createContext<ToastRequest | null>(null);
-const ShowToastContext = createContext<(toast: ToastRequest | null) => void>(
-  () => {},
-);
+const ShowToastContext = createContext<
+  Dispatch<SetStateAction<ToastRequest | null>>
+>(() => {});
 
 export function useShowToast(): (toast: ToastRequest) => void {
   return useContext(ShowToastContext);
@@ -64,6 +66,11 @@ export function ToastOutlet({
   const toast = useContext(CurrentToastContext);
   const setToast = useContext(ShowToastContext);
   const isFocused = useIsFocused();
+  // An action such as Undo ends when a new screen opens, which may edit the same record.
+  useEffect(
+    () => setToast(current => (current?.action ? null : current)),
+    [setToast],
+  );
   if (toast === null || !isFocused) {
     return null;
   }

@@ -58,13 +58,32 @@ export interface Theme {
 export const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
 export const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 
-/** Returns a faint fill and a border in the given colour, for badges and notices. */
+/** Mixes two #RRGGBB colours. share is the part of the first, from 0 to 1. */
+function mixColors(first: string, second: string, share: number): string {
+  const channels = [1, 3, 5].map(index => {
+    const readChannel = (color: string): number =>
+      parseInt(color.slice(index, index + 2), 16);
+    const channel = Math.round(
+      readChannel(first) * share + readChannel(second) * (1 - share),
+    );
+    return channel.toString(16).padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
+
+/** Returns a faint fill and a border for badges and notices. Both are opaque, so the contrast is the same on any background. */
 export function getTint(
-  theme: Theme,
+  { colors, isDark }: Theme,
   color: ColorName,
 ): { backgroundColor: string; borderColor: string } {
-  const hexColor = theme.colors[color];
-  return { backgroundColor: `${hexColor}12`, borderColor: `${hexColor}4D` };
+  return {
+    backgroundColor: mixColors(
+      colors[color],
+      colors.surface,
+      isDark ? 0.12 : 0.07,
+    ),
+    borderColor: mixColors(colors[color], colors.surface, 0.3),
+  };
 }
 
 export const SPACING = { page: 16, gap: 12, small: 8 };

@@ -81,7 +81,7 @@ export function RatesTable({ rates }: { rates: Rates }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 9 },
   headerRow: { alignItems: 'flex-end', paddingTop: 0, paddingBottom: 6 },
-  axisCell: { width: 68 },
+  axisCell: { width: 76 },
   wideCell: { flex: 1.4, textAlign: 'right' },
   cell: { flex: 1, paddingLeft: 8, textAlign: 'right' },
   number: { fontVariant: ['tabular-nums'] },

@@ -55,9 +55,10 @@ export function CliChangeRow({
       {proposal.problem && (
         <Notice tone="danger" title="Not applied" message={proposal.problem} />
       )}
-      {proposal.notices.map(notice => (
-        <Notice key={notice} message={notice} />
-      ))}
+      {!proposal.problem &&
+        proposal.notices.map(notice => (
+          <Notice key={notice} message={notice} />
+        ))}
     </View>
   );
 }

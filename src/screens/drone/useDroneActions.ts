@@ -12,6 +12,9 @@ import {
 } from '../../store/thunks/droneThunks';
 import { loadTimelinePage } from '../../store/thunks/logbookThunks';
 
+/** Entries that were logged in a time zone further east can be dated after today's. */
+const RECENT_ENTRY_COUNT = 40;
+
 interface DroneActions {
   duplicateDrone(drone: Drone): void;
   deleteDrone(drone: Drone): void;
@@ -23,7 +26,7 @@ export function useDroneActions(): DroneActions {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const { confirmDeletion } = useDialogs();
+  const { confirmDeletion, showError } = useDialogs();
 
   const duplicate = useAction(
     'Could not duplicate this drone',
@@ -48,15 +51,15 @@ export function useDroneActions(): DroneActions {
     },
   );
 
-  const openLatestEntry = useAction(
-    'Could not open the logbook',
-    async (droneId: string) => {
-      const [entry] = await dispatch(loadTimelinePage({ droneId, limit: 1 }));
-      if (entry) {
-        navigation.navigate('EntryForm', { entry, isNew: false });
-      }
-    },
-  );
+  async function openReasonForm(droneId: string): Promise<void> {
+    const entries = await dispatch(
+      loadTimelinePage({ droneId, limit: RECENT_ENTRY_COUNT }),
+    );
+    const entry = entries.find(({ kind }) => kind === 'statusChange');
+    if (entry) {
+      navigation.navigate('EntryForm', { entry, isNew: false });
+    }
+  }
 
   const changeStatus = useAction(
     'Could not change the status',
@@ -67,7 +70,10 @@ export function useDroneActions(): DroneActions {
       await dispatch(setDroneStatus(drone, status));
       const addReason = {
         label: 'Add reason',
-        onPress: () => openLatestEntry.run(drone.id),
+        onPress: () =>
+          openReasonForm(drone.id).catch(error =>
+            showError(error, 'Could not open the logbook'),
+          ),
       };
       showToast({
         message: `Set to ${STATUS_LABELS[status]}`,

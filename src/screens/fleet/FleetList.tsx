@@ -65,10 +65,12 @@ function NoMatches(): ReactElement {
 }
 
 function FleetListHeader(): ReactElement {
+  // The matches need the room that the keyboard leaves.
+  const isSearching = useAppSelector(state => state.session.searchText !== '');
   return (
     <ListHeader>
-      <FleetSummary />
-      <BackupReminder />
+      {!isSearching && <FleetSummary />}
+      {!isSearching && <BackupReminder />}
       <View style={styles.controls}>
         <SearchField />
         <FleetControls />

@@ -102,7 +102,8 @@ function FlightFields(): ReactElement {
           name="duration"
           label="Total flight time"
           unit="min"
-          inputMode="decimal"
+          placeholder="4 or 4:30"
+          keyboardType="numbers-and-punctuation"
         />
       </Columns>
       <PackChips

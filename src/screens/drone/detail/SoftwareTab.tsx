@@ -76,7 +76,7 @@ export function SoftwareTab({ drone }: { drone: Drone }): ReactElement {
         />
         <ListRow
           title="Snapshots"
-          detail="Saved copies of the whole configuration"
+          detail="Saved copies of the configuration"
           icon="history"
           onPress={() => navigation.navigate('Snapshots', { droneId })}
         />

@@ -44,7 +44,7 @@ function CliCard({ droneId }: { droneId: string }): ReactElement {
           key={id}
           icon="history"
           title={label}
-          detail="This snapshot is kept when you save"
+          detail="Snapshot, kept when you save"
           trailing={
             <IconButton
               label={`Remove snapshot ${label}`}
