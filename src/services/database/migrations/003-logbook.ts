@@ -1,4 +1,5 @@
 // packUses.entryId is not a foreign key: a use outlives the entry of a deleted drone.
+// The last three columns of logEntriesByDrone let the totals be read from the index alone.
 export const CREATE_LOGBOOK = `
   ALTER TABLE drones ADD COLUMN startingPackCount INTEGER;
   ALTER TABLE drones ADD COLUMN serviceIntervalPacks INTEGER;
@@ -17,7 +18,8 @@ export const CREATE_LOGBOOK = `
     note TEXT NOT NULL
   );
   CREATE INDEX logEntriesByDate ON logEntries (date, createdAt);
-  CREATE INDEX logEntriesByDrone ON logEntries (droneId, date, createdAt);
+  CREATE INDEX logEntriesByDrone
+    ON logEntries (droneId, date, createdAt, kind, packCount, durationSeconds);
   CREATE INDEX servicesByDrone ON logEntries (droneId, date, createdAt)
     WHERE resetsService = 1;
   CREATE INDEX incidentsByDrone ON logEntries (droneId, date, createdAt)

@@ -10,7 +10,10 @@ type SummaryRow = Omit<LogSummary, 'statusCause'> & {
   statusCause: string | null;
 };
 
-/** Selects summaries over the entries that match the condition, one row per drone. */
+/**
+ * Selects summaries over the entries that match the condition, one row per drone.
+ * The join starts from drones, so that the last service is found once per drone.
+ */
 async function selectSummaries(
   sql: SqlConnection,
   condition: string,
@@ -18,28 +21,29 @@ async function selectSummaries(
 ): Promise<Map<string, LogSummary>> {
   const rows = await sql.query<SummaryRow>(
     `SELECT
-       entry.droneId,
+       drone.id AS droneId,
        sum(entry.packCount) AS packCount,
        total(entry.durationSeconds) AS durationSeconds,
        max(entry.date) FILTER (WHERE entry.kind = 'flight') AS lastFlownOn,
        total(entry.packCount) FILTER (
-         WHERE service.id IS NULL OR (entry.date, entry.createdAt) > (service.date, service.createdAt)
+         WHERE service.date IS NULL OR (entry.date, entry.createdAt) > (service.date, service.createdAt)
        ) AS packCountSinceService,
        service.date AS lastServicedOn,
        (
          SELECT json_object('kind', kind, 'date', date, 'status', status, 'note', note)
          FROM logEntries
-         WHERE droneId = entry.droneId AND kind IN ('crash', 'statusChange')
+         WHERE droneId = drone.id AND kind IN ('crash', 'statusChange')
            AND (kind = 'crash' OR status = 'ready' OR note <> '')
          ORDER BY date DESC, createdAt DESC LIMIT 1
        ) AS statusCause
-     FROM logEntries AS entry
+     FROM drones AS drone
      LEFT JOIN logEntries AS service ON service.rowid = (
-       SELECT rowid FROM logEntries WHERE droneId = entry.droneId AND resetsService = 1
+       SELECT rowid FROM logEntries WHERE droneId = drone.id AND resetsService = 1
        ORDER BY date DESC, createdAt DESC LIMIT 1
      )
+     JOIN logEntries AS entry ON entry.droneId = drone.id
      WHERE ${condition}
-     GROUP BY entry.droneId`,
+     GROUP BY drone.id`,
     parameters,
   );
   return new Map(
@@ -63,7 +67,7 @@ export async function selectLogSummary(
   sql: SqlConnection,
   droneId: string,
 ): Promise<LogSummary> {
-  const summaries = await selectSummaries(sql, 'entry.droneId = ?', [droneId]);
+  const summaries = await selectSummaries(sql, 'drone.id = ?', [droneId]);
   return summaries.get(droneId) ?? EMPTY_LOG_SUMMARY;
 }
 
