@@ -37,7 +37,8 @@ function assignPack(
 
 /**
  * Shares the charged packs among the Ready drones, one pack per drone per round.
- * Preferred pack counts are filled first; the remaining packs are shared after that.
+ * A drone gets more than its preferred pack count only from packs that no drone
+ * below its own count can use. A drone without a preferred count has no limit.
  */
 export function allocatePacks(
   drones: readonly Drone[],

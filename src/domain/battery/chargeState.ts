@@ -25,14 +25,24 @@ export function withChargeState<Pack extends BatteryPack>(
     : { ...pack, chargeState, chargeStateChangedAt: timestamp };
 }
 
-/** Marks the pack Used, unless its state was set on a later day than the flight. */
+/**
+ * Marks the pack Used as of the flight, unless its state was set on a later day.
+ * A pack that is already Used gets the new date too: it was charged in between.
+ */
 export function withFlight<Pack extends BatteryPack>(
   pack: Pack,
   flightDate: CalendarDate,
   timestamp: string,
 ): Pack {
-  const isStateNewer = toCalendarDate(pack.chargeStateChangedAt) > flightDate;
-  return isStateNewer ? pack : withChargeState(pack, 'used', timestamp);
+  if (toCalendarDate(pack.chargeStateChangedAt) > flightDate) {
+    return pack;
+  }
+  const flightDayEnd = new Date(`${flightDate}T23:59:59.999`).toISOString();
+  return {
+    ...pack,
+    chargeState: 'used',
+    chargeStateChangedAt: flightDayEnd < timestamp ? flightDayEnd : timestamp,
+  };
 }
 
 /** Flags a pack left Charged or Used for more than three days. */
@@ -50,8 +60,7 @@ export function getStorageWarning(
   ) {
     return null;
   }
-  const state = pack.chargeState === 'charged' ? 'charged' : 'used';
-  return `Left ${state} for ${formatCount(Math.floor(dayCount), 'day')}`;
+  return `Left ${pack.chargeState} for ${formatCount(Math.floor(dayCount), 'day')}`;
 }
 
 export function countPacksInState(

@@ -1,7 +1,11 @@
 import type { CliProposal, CliProposalField } from '../cli/cliProposals';
 import { formatQuantity } from '../input/numberRange';
 import { parseNumberInput } from '../input/parseNumberInput';
-import { toRatesInput, type RatesInput } from '../rates/ratesInput';
+import {
+  parseRatesInput,
+  toRatesInput,
+  type RatesInput,
+} from '../rates/ratesInput';
 import {
   AXES,
   AXIS_LABELS,
@@ -88,6 +92,12 @@ export function applyCliImport(
   return { ...proposals.reduce(applyProposal, values), pendingSnapshots };
 }
 
+/** Spells valid rates as toRatesInput does, so that "0,2" equals "0.2". */
+function normalizeRatesInput(input: RatesInput): RatesInput {
+  const rates = parseRatesInput(input);
+  return rates ? toRatesInput(rates) : input;
+}
+
 function formatRatesInput(rates: RatesInput): string {
   const axisLines = AXES.map(
     axis =>
@@ -100,8 +110,10 @@ function formatNumberText(
   text: string,
   field: 'cells' | 'capacityMah' | 'motorKv',
 ): string {
-  const { value } = parseNumberInput(text, DRONE_RANGES[field]);
-  return value ? formatQuantity(value, DRONE_RANGES[field]) : text;
+  // A value outside the field's limits is shown with its unit too.
+  const range = { ...DRONE_RANGES[field], min: 0, max: Infinity };
+  const { value } = parseNumberInput(text, range);
+  return value ? formatQuantity(value, range) : text.trim();
 }
 
 function formatFieldText(
@@ -117,9 +129,9 @@ function formatFieldText(
     case 'fcTarget':
       return values.software[field].trim();
     case 'rates':
-      return formatRatesInput(values.rates);
+      return formatRatesInput(normalizeRatesInput(values.rates));
     case 'throttleExpo':
-      return values.rates.throttleExpo;
+      return normalizeRatesInput(values.rates).throttleExpo;
     case 'cells':
     case 'capacityMah':
       return formatNumberText(values.power[field], field);

@@ -77,12 +77,12 @@ type FlightFields = Pick<
   'packCount' | 'durationSeconds' | 'packIds'
 >;
 
+type AddIssue = (field: keyof EntryFormValues, message: string) => void;
+
 function parseFlightFields(
   values: EntryFormValues,
-  context: z.RefinementCtx,
+  addIssue: AddIssue,
 ): FlightFields {
-  const addIssue = (field: keyof EntryFormValues, message: string): void =>
-    context.addIssue({ code: 'custom', path: [field], message });
   const packCount = parseNumberInput(values.packCount, FLIGHT_PACK_RANGE);
   const duration = parseDurationInput(values.duration);
   if (!packCount.value) {
@@ -106,7 +106,7 @@ export function createEntryFormSchema(
 ): z.ZodType<TimelineEntry, EntryFormValues> {
   return z
     .object({
-      droneId: z.string().min(1, 'Choose a drone'),
+      droneId: z.string(),
       kind: z.enum(ENTRY_KINDS),
       date: calendarDateSchema,
       packCount: z.string(),
@@ -117,16 +117,18 @@ export function createEntryFormSchema(
     })
     .transform((values, context) => {
       const { droneId, kind, date, note } = values;
+      const addIssue: AddIssue = (field, message) =>
+        context.addIssue({ code: 'custom', path: [field], message });
+      // An issue in the object schema would skip this step and hide its issues.
+      if (droneId === '') {
+        addIssue('droneId', 'Choose a drone');
+      }
       if (note === '' && (kind === 'note' || kind === 'partChange')) {
-        context.addIssue({
-          code: 'custom',
-          path: ['note'],
-          message: 'Write a few words',
-        });
+        addIssue('note', 'Write a few words');
       }
       const flightFields =
         kind === 'flight'
-          ? parseFlightFields(values, context)
+          ? parseFlightFields(values, addIssue)
           : { packCount: 0, durationSeconds: null, packIds: [] };
       const resetsService = kind === 'repair' && values.resetsService;
       return {

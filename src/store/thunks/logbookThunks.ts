@@ -1,3 +1,4 @@
+import type { BatteryPack } from '../../domain/battery/batteryPack';
 import type { CalendarDate } from '../../domain/dates';
 import type { TimelineEntry } from '../../domain/logbook/logEntry';
 import type { MonthlyPackCount } from '../../domain/logbook/monthlyPackCounts';
@@ -19,6 +20,16 @@ export function loadMonthlyPackCounts(
   return (_, __, { logbook }) => logbook.loadMonthlyPackCounts(droneId, today);
 }
 
+function haveSameChargeState(
+  first?: BatteryPack,
+  second?: BatteryPack,
+): boolean {
+  return (
+    first?.chargeState === second?.chargeState &&
+    first?.chargeStateChangedAt === second?.chargeStateChangedAt
+  );
+}
+
 /** Resolves to a function that undoes the entry, including its effect on the packs. */
 export function addEntry(
   entry: TimelineEntry,
@@ -32,9 +43,12 @@ export function addEntry(
     );
     dispatch(recordsChanged(changes));
     return async () => {
-      // A pack that the pilot has changed since the flight keeps its newer state.
+      // A pack whose charge state was set after the flight keeps that state.
       const restoredPacks = previousPacks.filter(({ id }) =>
-        changes.savedPacks?.some(pack => pack === selectPack(getState(), id)),
+        haveSameChargeState(
+          changes.savedPacks?.find(pack => pack.id === id),
+          selectPack(getState(), id),
+        ),
       );
       dispatch(recordsChanged(await logbook.removeEntry(entry, restoredPacks)));
     };
