@@ -30,6 +30,17 @@ div:has(> input[role='switch']) > div:nth-child(2) {
   background: #fff !important;
 }
 
+/* The picker is an invisible control over its field, and only TalkBack needs its opacity above 0. */
+#app select {
+  opacity: 0;
+}
+
+/* A phone keeps the layout of a covered screen. Without it, a list measures its rows as empty and renders all of them. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 html {
   height: 100%;
   display: grid;

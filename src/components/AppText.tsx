@@ -40,5 +40,5 @@ const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
 const styles = StyleSheet.create({
   // Text in a row wraps instead of pushing its neighbours off the screen.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

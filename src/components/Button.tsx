@@ -86,6 +86,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: SPACING.small,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -94,7 +95,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   framed: {
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: SPACING.gap,
-    paddingVertical: 4,
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.outline,

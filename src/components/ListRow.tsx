@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../hooks/usePlatform';
+import { useIsLargeText } from '../hooks/useLayout';
 import { SPACING, type ColorName } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

@@ -8,7 +8,7 @@ import { Notice } from './Notice';
 export function LoadingIndicator(): ReactElement {
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       color={useTheme().colors.accent}
       style={styles.indicator}
     />

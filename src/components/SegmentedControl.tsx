@@ -5,13 +5,8 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {
-  Animated,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText, useIsNarrowWindow } from '../hooks/useLayout';
 import { useAnimate } from '../hooks/useMotion';
 import { MIN_TOUCH_SIZE, RADII, type ColorName } from '../theme/theme';
 import { createStylesHook, useTheme } from '../theme/ThemeContext';
@@ -19,8 +14,6 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Below this window width, five tabs need smaller text to fit. */
-const COMPACT_WINDOW_WIDTH = 360;
 const SCROLL_MARGIN = 48;
 
 export interface SegmentOption<Value> {
@@ -50,7 +43,8 @@ function Segment({
   const styles = useStyles();
   const { colors } = useTheme();
   const animate = useAnimate();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const [selection] = useState(() => new Animated.Value(Number(isSelected)));
   const [x, setX] = useState(0);
   const {
@@ -87,7 +81,11 @@ function Segment({
         : { 'aria-checked': isSelected })}
       onPress={onPress}
       onLayout={event => setX(event.nativeEvent.layout.x)}
-      style={[styles.segment, isCompact && styles.compactSegment]}
+      style={[
+        styles.segment,
+        isNarrow && styles.narrowSegment,
+        isLargeText && styles.largeTextSegment,
+      ]}
     >
       <Animated.View
         style={[
@@ -99,7 +97,7 @@ function Segment({
           },
         ]}
       />
-      <AppText variant={isCompact ? 'caption' : 'label'} color={textColor}>
+      <AppText variant={isNarrow ? 'caption' : 'label'} color={textColor}>
         {label}
       </AppText>
       {hasError && (
@@ -119,7 +117,7 @@ interface SegmentedControlProps<Value> {
   role?: 'tab' | 'radio';
 }
 
-/** Tabs or a single choice. Scrolls sideways when large text does not fit. */
+/** Tabs or a single choice. When large text does not fit, tabs scroll sideways and choices wrap. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -135,6 +133,27 @@ export function SegmentedControl<Value extends string>({
       animated: false,
     });
   }, []);
+  const segments = options.map(option => (
+    <Segment
+      key={option.value}
+      option={option}
+      role={role}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+      onReveal={revealSegment}
+    />
+  ));
+  if (role === 'radio') {
+    return (
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.frame, styles.segments, styles.wrapped]}
+      >
+        {segments}
+      </View>
+    );
+  }
   return (
     <View style={styles.frame}>
       <ScrollView
@@ -146,20 +165,11 @@ export function SegmentedControl<Value extends string>({
         contentContainerStyle={styles.content}
       >
         <View
-          role={role === 'tab' ? 'tablist' : 'radiogroup'}
+          role="tablist"
           aria-label={label}
-          style={styles.segments}
+          style={[styles.content, styles.segments]}
         >
-          {options.map(option => (
-            <Segment
-              key={option.value}
-              option={option}
-              role={role}
-              isSelected={option.value === value}
-              onPress={() => onChange(option.value)}
-              onReveal={revealSegment}
-            />
-          ))}
+          {segments}
         </View>
       </ScrollView>
     </View>
@@ -175,7 +185,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     overflow: 'hidden',
   },
   content: { flexGrow: 1 },
-  segments: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 3 },
+  segments: { flexDirection: 'row', paddingHorizontal: 3 },
+  wrapped: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -185,7 +196,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: 5,
     paddingVertical: 8,
   },
-  compactSegment: { paddingHorizontal: 3 },
+  narrowSegment: { paddingHorizontal: 3 },
+  largeTextSegment: { paddingHorizontal: 12 },
   fill: {
     ...StyleSheet.absoluteFill,
     top: 3,

@@ -55,26 +55,34 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const animate = useAnimate();
-  const [offset] = useState(() => new Animated.Value(windowHeight));
+  const [panelHeight, setPanelHeight] = useState(windowHeight);
+  const [hiddenFraction] = useState(() => new Animated.Value(1));
   const { phase, close, hide } = controller;
 
   useEffect(() => {
     if (phase === 'open') {
-      animate(offset, 0);
+      animate(hiddenFraction, 0);
     } else if (phase === 'closing') {
-      animate(offset, windowHeight, hide);
+      animate(hiddenFraction, 1, hide);
     }
-  }, [animate, offset, phase, windowHeight, hide]);
+  }, [animate, hiddenFraction, phase, hide]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
+    .enabled(phase === 'open')
     .activeOffsetY(8)
-    .onUpdate(({ translationY }) => offset.setValue(Math.max(translationY, 0)))
+    .onUpdate(({ translationY }) =>
+      hiddenFraction.setValue(Math.max(translationY, 0) / panelHeight),
+    )
     .onEnd(({ translationY }) =>
-      translationY > DISMISS_DISTANCE ? close() : animate(offset, 0),
+      translationY > DISMISS_DISTANCE ? close() : animate(hiddenFraction, 0),
     );
-  const scrimOpacity = offset.interpolate({
-    inputRange: [0, windowHeight],
+  const translateY = hiddenFraction.interpolate({
+    inputRange: [0, 1],
+    outputRange: [0, panelHeight],
+  });
+  const scrimOpacity = hiddenFraction.interpolate({
+    inputRange: [0, 1],
     outputRange: [1, 0],
   });
 
@@ -88,12 +96,13 @@ function SheetPanel({
         style={[styles.outside, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
       />
       <Animated.View
+        onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
         onAccessibilityEscape={() => close()}
         style={[
           styles.panel,
           {
             paddingBottom: insets.bottom + SPACING.gap,
-            transform: [{ translateY: offset }],
+            transform: [{ translateY }],
           },
         ]}
       >

@@ -2,6 +2,7 @@ import { useId, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { formatNumber } from '../domain/formatting';
+import { useIsLargeText, useIsNarrowWindow } from '../hooks/useLayout';
 import { RADII, SPACING } from '../theme/theme';
 import { createStylesHook, useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
@@ -45,6 +46,12 @@ function Tile({
   isSelected = false,
 }: SummaryTile): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const tileStyle = [
+    styles.tile,
+    isNarrow && !isLargeText && styles.narrowTile,
+  ];
   const content = (
     <>
       <AppText
@@ -64,7 +71,7 @@ function Tile({
   );
   if (!onPress) {
     return (
-      <View accessible style={styles.tile}>
+      <View accessible style={tileStyle}>
         {content}
       </View>
     );
@@ -75,7 +82,7 @@ function Tile({
       aria-label={`${count} ${label}`}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[tileStyle, isSelected && styles.selectedTile]}
     >
       {content}
     </Touchable>
@@ -134,11 +141,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexGrow: 1,
     minWidth: 44,
     alignItems: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     paddingVertical: 7,
     borderRadius: RADII.button,
     backgroundColor: colors.summaryTile,
   },
+  // Five tiles wrap as three and two.
+  narrowTile: { flexBasis: '30%' },
   tileLabel: { letterSpacing: -0.3 },
   selectedTile: { backgroundColor: colors.onSummary },
 }));

@@ -19,7 +19,7 @@ export function SwitchRow({
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          accessibilityLabel={content.title}
           value={isOn}
           onValueChange={onChange}
           hitSlop={12}

@@ -115,6 +115,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.small,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FieldRow } from '../domain/drone/fieldRows';
 import { EMPTY_VALUE } from '../domain/formatting';
-import { useIsLargeText } from '../hooks/usePlatform';
+import { useIsLargeText, useIsNarrowWindow } from '../hooks/useLayout';
 import { SPACING } from '../theme/theme';
 import { createStylesHook } from '../theme/ThemeContext';
 import { AppText } from './AppText';
@@ -36,6 +36,7 @@ export function ValueRows({ rows }: { rows: FieldRow[] }): ReactElement {
 /** Shows each value as a large number, followed by its unit if it has one. */
 export function FigureTiles({ rows }: { rows: FieldRow[] }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   if (useIsLargeText()) {
     return <ValueRows rows={rows} />;
   }
@@ -44,7 +45,11 @@ export function FigureTiles({ rows }: { rows: FieldRow[] }): ReactElement {
       {rows.map(({ label, value }) => {
         const [figure, unit] = value.split(' ');
         return (
-          <View accessible key={label} style={styles.tile}>
+          <View
+            accessible
+            key={label}
+            style={[styles.tile, isNarrow && styles.narrowTile]}
+          >
             <AppText
               variant="title"
               color={value ? 'foreground' : 'foregroundMuted'}
@@ -76,6 +81,7 @@ const useStyles = createStylesHook(theme => ({
     paddingVertical: SPACING.gap,
   },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  narrowTile: { paddingHorizontal: SPACING.small },
   tile: {
     ...getCardFrame(theme),
     flexGrow: 1,

@@ -11,7 +11,8 @@ type Animate = (
   onFinished?: () => void,
 ) => void;
 
-/** Returns a function that eases a value to its target, or jumps there under reduced motion. */
+/** Returns a function that eases a value to its target, or jumps there under
+ * reduced motion. onFinished also runs when the animation is interrupted. */
 export function useAnimate(): Animate {
   const isMotionReduced = useContext(ReducedMotionContext);
   return useCallback(
@@ -26,7 +27,7 @@ export function useAnimate(): Animate {
         duration: TRANSITION_MILLISECONDS,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: true,
-      }).start(({ finished }) => finished && onFinished?.());
+      }).start(() => onFinished?.());
     },
     [isMotionReduced],
   );

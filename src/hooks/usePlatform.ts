@@ -1,9 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { Platform } from '../platform/types';
 
-/** From this text size factor on, side-by-side layouts become stacked. */
-const LARGE_FONT_SCALE = 1.25;
-
 export const PlatformContext = createContext<Platform | null>(null);
 
 export function usePlatform(): Platform {
@@ -12,9 +9,4 @@ export function usePlatform(): Platform {
     throw new Error('usePlatform was called outside PlatformContext');
   }
   return platform;
-}
-
-export function useIsLargeText(): boolean {
-  const { useFontScale } = usePlatform();
-  return useFontScale() >= LARGE_FONT_SCALE;
 }

@@ -31,7 +31,10 @@ export function useSheet(): SheetController {
     setPhase(current => (current === 'open' ? 'closing' : current));
   }, []);
 
-  const hide = useCallback(() => setPhase('hidden'), []);
+  const hide = useCallback(
+    () => setPhase(current => (current === 'closing' ? 'hidden' : current)),
+    [],
+  );
 
   const finishClosing = useCallback(() => {
     const onClosed = closeRequest.current?.onClosed;

@@ -61,7 +61,7 @@ export function Field({
       {problem ? (
         <AppText
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="detail"
           color={problemColor}
         >

@@ -11,14 +11,14 @@ interface FieldValueProps {
   icon: IconName;
 }
 
-/** The face of a field that opens a picker. The control on top of it speaks the value. */
+/** The face of a field that opens a picker. An invisible control lies on top of it. */
 export function FieldValue({
   text,
   placeholder,
   icon,
 }: FieldValueProps): ReactElement {
   return (
-    <View aria-hidden style={styles.face}>
+    <View style={styles.face}>
       <AppText
         color={text ? 'foreground' : 'foregroundMuted'}
         style={styles.text}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsLargeText } from '../../hooks/usePlatform';
+import { useIsLargeText } from '../../hooks/useLayout';
 import {
   BUTTON_HEIGHT,
   MIN_TOUCH_SIZE,

@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../../hooks/usePlatform';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/theme';
 
 /** Children below each other, with the standard gap. */
@@ -9,8 +9,11 @@ export function Stack({ children }: PropsWithChildren): ReactElement {
 }
 
 /** Children beside each other, wrapping when they do not fit. */
-export function Inline({ children }: PropsWithChildren): ReactElement {
-  return <View style={styles.inline}>{children}</View>;
+export function Inline({
+  columnGap = 6,
+  children,
+}: PropsWithChildren<{ columnGap?: number }>): ReactElement {
+  return <View style={[styles.inline, { columnGap }]}>{children}</View>;
 }
 
 /** Columns of equal width, which stack at large text sizes. */
@@ -34,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    rowGap: 6,
   },
   columns: { flexDirection: 'row', gap: SPACING.small },
   column: { flex: 1 },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import type { Rates } from '../../domain/rates/rates';
 import { buildRateTable, type RateTable } from '../../domain/rates/rateTable';
-import { useIsLargeText } from '../../hooks/usePlatform';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { DividedRows } from '../Card';
 import { Stack } from '../layout/Stack';
@@ -43,7 +43,7 @@ export function RatesTable({ rates }: { rates: Rates }): ReactElement {
             key={label}
             variant="caption"
             color="foregroundMuted"
-            style={getCellStyle(index)}
+            style={[getCellStyle(index), index > 0 && styles.heading]}
           >
             {label}
           </AppText>
@@ -81,8 +81,9 @@ export function RatesTable({ rates }: { rates: Rates }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 9 },
   headerRow: { alignItems: 'flex-end', paddingTop: 0, paddingBottom: 6 },
-  axisCell: { width: 76 },
+  axisCell: { width: 68 },
   wideCell: { flex: 1.4, textAlign: 'right' },
-  cell: { flex: 1, paddingLeft: 8, textAlign: 'right' },
+  cell: { flex: 1, textAlign: 'right' },
+  heading: { paddingLeft: 8 },
   number: { fontVariant: ['tabular-nums'] },
 });

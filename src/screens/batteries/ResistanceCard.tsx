@@ -21,7 +21,7 @@ import { formatDate } from '../../domain/dates';
 import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { loadReadings } from '../../store/thunks/batteryThunks';
-import type { ColorName } from '../../theme/theme';
+import { SPACING, type ColorName } from '../../theme/theme';
 
 const TREND_LINES = [
   {
@@ -72,7 +72,7 @@ function ResistanceTrend({
             }),
         }))}
       />
-      <Inline>
+      <Inline columnGap={SPACING.page}>
         {TREND_LINES.map(({ label, color, dashArray }) => (
           <LegendItem
             key={label}

@@ -21,7 +21,7 @@ import {
   getServiceStatus,
   getStatusReason,
 } from '../../domain/logbook/logSummary';
-import { useIsLargeText } from '../../hooks/usePlatform';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { useAppSelector, usePreference, useToday } from '../../store/hooks';
 import {
   selectHasFlights,

@@ -6,6 +6,7 @@ import { SummaryCard } from '../../components/SummaryCard';
 import { Touchable } from '../../components/Touchable';
 import { getStorageWarning } from '../../domain/battery/chargeState';
 import { formatNumber } from '../../domain/formatting';
+import { useIsNarrowWindow } from '../../hooks/useLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectStatusCounts } from '../../store/selectors/fleetSelectors';
@@ -29,6 +30,7 @@ function SummaryLink({
   icon,
   onPress,
 }: SummaryLinkProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable
       aria-label={label}
@@ -40,7 +42,9 @@ function SummaryLink({
       <AppText variant="label" color="onSummary">
         {detail ? `${label} · ${detail}` : label}
       </AppText>
-      <Icon name="chevron-right" size={16} color="onSummaryMuted" />
+      {!isNarrow && (
+        <Icon name="chevron-right" size={16} color="onSummaryMuted" />
+      )}
     </Touchable>
   );
 }

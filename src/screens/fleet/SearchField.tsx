@@ -5,7 +5,7 @@ import { AppTextInput } from '../../components/form/AppTextInput';
 import { INPUT_HEIGHT } from '../../components/form/Field';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { useIsLargeText } from '../../hooks/usePlatform';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { searchTextChanged } from '../../store/slices/sessionSlice';
 import { RADII, SPACING } from '../../theme/theme';

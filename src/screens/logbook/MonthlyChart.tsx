@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { SummaryCard } from '../../components/SummaryCard';
 import { formatMonth } from '../../domain/dates';
 import { formatCount, joinParts } from '../../domain/formatting';
-import { useIsLargeText } from '../../hooks/usePlatform';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../store/hooks';
 import { loadMonthlyPackCounts } from '../../store/thunks/logbookThunks';

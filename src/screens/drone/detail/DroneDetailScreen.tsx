@@ -8,7 +8,7 @@ import { Screen, ScreenHeader } from '../../../components/layout/Screen';
 import type { Drone } from '../../../domain/drone/drone';
 import type { DroneSection } from '../../../domain/drone/labels';
 import { useLastDefined } from '../../../hooks/useLastDefined';
-import { useIsLargeText } from '../../../hooks/usePlatform';
+import { useIsLargeText } from '../../../hooks/useLayout';
 import { useSheet } from '../../../hooks/useSheet';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';

@@ -21,7 +21,7 @@ import {
   getFirmwareWarning,
   parseRateInput,
 } from '../../../domain/rates/rateValues';
-import { useIsLargeText } from '../../../hooks/usePlatform';
+import { useIsLargeText } from '../../../hooks/useLayout';
 import { useDroneForm } from './formSession';
 
 function RateField({
