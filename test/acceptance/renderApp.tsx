@@ -92,7 +92,9 @@ export async function typeText(label: string, text: string) {
 
 export async function toggleSwitch(label: string) {
   const control = await screen.findByLabelText(label);
-  fireEvent(control, 'valueChange', !control.props.value);
+  // The native prop is on under Android, and value under iOS.
+  const isOn = control.props.on ?? control.props.value;
+  fireEvent(control, 'valueChange', !isOn);
   await flushPromises();
 }
 
