@@ -56,6 +56,12 @@ describe('pickFile', () => {
 
   test('returns an empty file for an empty document', async () => {
     nativeModule.pick.mockResolvedValue([{ uri: CONTENT_URI, size: 0 }]);
+    nativeModule.keepLocalCopy.mockResolvedValue([
+      {
+        status: 'error',
+        copyError: 'No data was copied to the destination file',
+      },
+    ]);
     const path = await documentPicker.pickFile();
     expect(writeFile).toHaveBeenCalledWith(path, '');
   });

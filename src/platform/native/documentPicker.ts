@@ -36,18 +36,18 @@ export const documentPicker: DocumentPicker = {
     if (files === null) {
       return null;
     }
-    if (files[0].size === 0) {
-      // On Android, keepLocalCopy fails for an empty file.
-      return createEmptyFile();
-    }
     const [copy] = await keepLocalCopy({
       files: [{ uri: files[0].uri, fileName: 'picked-file' }],
       destination: 'cachesDirectory',
     });
-    if (copy.status === 'error') {
-      throw new Error(copy.copyError);
+    if (copy.status === 'success') {
+      return toFilePath(copy.localUri);
     }
-    return toFilePath(copy.localUri);
+    // On Android, keepLocalCopy fails for an empty file.
+    if (files[0].size === 0) {
+      return createEmptyFile();
+    }
+    throw new Error(copy.copyError);
   },
 
   async saveFile(path, mimeType) {
