@@ -11,6 +11,7 @@ export interface Table<Item> {
   /** Converts a row in place, for speed. Extra columns stay as they are. */
   parseRow(row: SqlRow): Item;
   selectAll(sql: SqlConnection): Promise<Item[]>;
+  selectByIds(sql: SqlConnection, ids: string[]): Promise<Item[]>;
   /** Rejects an item whose key exists. */
   insertAll(sql: SqlConnection, items: Item[]): Promise<void>;
   /** Inserts the item, or updates the row with its id. */
@@ -67,6 +68,13 @@ export function createTable<Item>(
     parseRow,
     async selectAll(sql) {
       const rows = await sql.query<SqlRow>(`SELECT * FROM ${name}`);
+      return rows.map(parseRow);
+    },
+    async selectByIds(sql, ids) {
+      const rows = await sql.query<SqlRow>(
+        `SELECT * FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(ids)],
+      );
       return rows.map(parseRow);
     },
     async insertAll(sql, items) {
