@@ -14,7 +14,8 @@ export interface ErrorDescription {
   detail: string;
 }
 
-const DISK_FULL_PATTERN = /ENOSPC|disk is full|no space|enough space/i;
+const DISK_FULL_PATTERN =
+  /ENOSPC|disk is full|no space|enough space|out of space/i;
 
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);

@@ -13,18 +13,24 @@ export function useDiscardGuard(
   const navigation = useNavigation();
   const { confirmDestructiveAction } = useDialogs();
   const isLifted = useRef(false);
+  const isAsking = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (isLifted.current) {
       navigation.dispatch(data.action);
       return;
     }
+    if (isAsking.current) {
+      return;
+    }
+    isAsking.current = true;
     const isConfirmed = await confirmDestructiveAction({
       title: 'Discard changes?',
       message: 'What you entered here has not been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
     });
+    isAsking.current = false;
     if (isConfirmed) {
       onDiscard?.();
       navigation.dispatch(data.action);

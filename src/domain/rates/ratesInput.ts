@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { formatUnambiguously } from '../input/parseNumberInput';
 import { mapAxes, mapRateColumns, type Rates } from './rates';
 import {
   RATE_TYPE_DEFINITIONS,
@@ -24,7 +25,9 @@ export function toRatesInput(rates: Rates): RatesInput {
   return {
     rateType: rates.rateType,
     ...mapAxes(axis =>
-      mapRateColumns(key => formatRateValue(rates[axis][key], columns[key])),
+      mapRateColumns(key =>
+        formatUnambiguously(formatRateValue(rates[axis][key], columns[key])),
+      ),
     ),
     throttleExpo: formatRateValue(rates.throttleExpo, THROTTLE_EXPO_COLUMN),
   };

@@ -61,7 +61,15 @@ function DroneField(): ReactElement {
 }
 
 function KindField(): ReactElement {
-  const { field } = useController<EntryFormValues, 'kind'>({ name: 'kind' });
+  const { control, clearErrors } = useFormContext<EntryFormValues>();
+  const { field } = useController({ control, name: 'kind' });
+
+  function chooseKind(kind: EntryKind): void {
+    field.onChange(kind);
+    // Only some kinds need a note.
+    clearErrors('note');
+  }
+
   return (
     <ChipGroup label="What happened?">
       {MANUAL_ENTRY_KINDS.map(kind => (
@@ -71,7 +79,7 @@ function KindField(): ReactElement {
           label={ENTRY_KIND_LABELS[kind]}
           icon={ENTRY_APPEARANCES[kind].icon}
           isSelected={kind === field.value}
-          onPress={() => field.onChange(kind)}
+          onPress={() => chooseKind(kind)}
         />
       ))}
     </ChipGroup>
@@ -79,15 +87,17 @@ function KindField(): ReactElement {
 }
 
 function FlightFields(): ReactElement {
-  const { control, getValues, setValue } = useFormContext<EntryFormValues>();
+  const { control, getValues, setValue, trigger } =
+    useFormContext<EntryFormValues>();
   const droneId = useWatch({ control, name: 'droneId' });
   const { field } = useController({ control, name: 'packIds' });
 
   function choosePacks(packIds: string[]): void {
     field.onChange(packIds);
     if (packIds.length > Number(getValues('packCount'))) {
-      setValue('packCount', String(packIds.length), { shouldValidate: true });
+      setValue('packCount', String(packIds.length));
     }
+    trigger('packCount');
   }
 
   return (
@@ -175,7 +185,7 @@ export function EntryFormScreen({
         {kind === 'repair' && <ServiceField />}
         <NotesField
           name="note"
-          label={isStatusChange ? 'Reason' : 'Note'}
+          label={isStatusChange ? 'Reason' : 'Notes'}
           placeholder={NOTE_PLACEHOLDERS[kind]}
         />
       </Card>

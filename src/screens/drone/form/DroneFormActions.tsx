@@ -41,9 +41,10 @@ export function DroneFormActions({
     navigation.popTo('DroneDetail', { droneId });
   }
 
-  const save = useAction('Could not save this drone', () =>
-    handleSubmit(saveAndOpenDetail, onBlocked)(),
-  );
+  const save = useAction('Could not save this drone', async () => {
+    await session.photoTask.current;
+    await handleSubmit(saveAndOpenDetail, onBlocked)();
+  });
   return (
     <>
       <CancelButton />

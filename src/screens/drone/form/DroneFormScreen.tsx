@@ -61,7 +61,12 @@ export function DroneFormScreen({
   const [{ session, defaultValues, resolver }] = useState(() => {
     const weightUnit = draft?.weightUnit ?? preferredUnit;
     return {
-      session: { droneId, weightUnit, isNew: storedDrone === undefined },
+      session: {
+        droneId,
+        weightUnit,
+        isNew: storedDrone === undefined,
+        photoTask: { current: Promise.resolve() },
+      },
       defaultValues: createFormValues(storedDrone, weightUnit),
       resolver: zodResolver(createFormSchema(storedDrone, weightUnit)),
     };

@@ -62,14 +62,13 @@ export function PhotoWell({ session }: { session: FormSession }): ReactElement {
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
 
   function replacePhoto(fileName: string | null): void {
-    dispatch(removeUnsavedPhoto(session.droneId, field.value));
+    dispatch(removeUnsavedPhoto(session.droneId, getValues('photoUri')));
     field.onChange(fileName);
   }
 
   const choosePhoto = useAction(
     'Could not add this photo',
     async (source: PhotoSource) => {
-      setActiveSource(source);
       if (isDirty) {
         // Android may kill the process while the camera or the picker is open.
         await dispatch(saveDraft(createDraft(session, getValues())));
@@ -87,6 +86,14 @@ export function PhotoWell({ session }: { session: FormSession }): ReactElement {
     },
   );
 
+  function startPick(source: PhotoSource): void {
+    setActiveSource(source);
+    session.photoTask.current = Promise.all([
+      session.photoTask.current,
+      choosePhoto.run(source),
+    ]);
+  }
+
   const busySource = choosePhoto.isRunning ? activeSource : null;
   return (
     <Card>
@@ -103,14 +110,14 @@ export function PhotoWell({ session }: { session: FormSession }): ReactElement {
             icon="image-outline"
             label="Choose from library"
             isBusy={busySource === 'library'}
-            onPress={() => choosePhoto.run('library')}
+            onPress={() => startPick('library')}
           />
           <Button
             variant="link"
             icon="camera-outline"
             label="Take photo"
             isBusy={busySource === 'camera'}
-            onPress={() => choosePhoto.run('camera')}
+            onPress={() => startPick('camera')}
           />
           <Button
             variant="link"

@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import { useFormContext, type UseFormReturn } from 'react-hook-form';
 import type {
   DroneFormOutput,
@@ -11,6 +12,8 @@ export interface FormSession {
   droneId: string;
   isNew: boolean;
   weightUnit: WeightUnit;
+  /** The latest photo pick. Save waits for it, because resizing can take seconds. */
+  photoTask: RefObject<Promise<unknown>>;
 }
 
 export function useDroneForm(): UseFormReturn<
