@@ -25,6 +25,7 @@ import {
   selectFlightTotals,
   selectLogSummary,
 } from './database/repositories/logSummaries';
+import { batteryPacksTable } from './database/tables';
 import type { Storage } from './storage';
 
 export interface LogbookService {
@@ -55,7 +56,7 @@ async function markPacksUsed(
   flightDate: CalendarDate,
 ): Promise<void> {
   const timestamp = getCurrentTimestamp();
-  const packs = await selectPacksByIds(sql, packIds);
+  const packs = await batteryPacksTable.selectByIds(sql, packIds);
   await updateChargeStates(
     sql,
     packs.map(pack => withFlight(pack, flightDate, timestamp)),
