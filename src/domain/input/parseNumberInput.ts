@@ -30,9 +30,9 @@ function parseGrouped(text: string): number | null {
   return Number(`${digits.replace(/\D/g, '')}.${fraction}`);
 }
 
-/** Adds a trailing zero where three decimals would be ambiguous again. */
-function formatUnambiguously(value: number): string {
-  return String(value).replace(/\.\d{3}$/, '$&0');
+/** Adds a trailing zero where three decimals could be read as a thousands group. */
+export function formatUnambiguously(numberText: string): string {
+  return parseGrouped(numberText) === null ? numberText : `${numberText}0`;
 }
 
 /**
@@ -63,7 +63,7 @@ export function parseNumberInput(
   }
   if (alternative !== undefined) {
     return {
-      error: `Do you mean ${value} or ${formatUnambiguously(alternative)}?`,
+      error: `Do you mean ${value} or ${formatUnambiguously(String(alternative))}?`,
     };
   }
   if (range.isInteger && !Number.isInteger(value)) {
