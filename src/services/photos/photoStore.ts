@@ -24,6 +24,15 @@ export interface PhotoStore {
   listFileNames(): Promise<string[]>;
 }
 
+function assertWithinPhotoLimit(byteCount: number): void {
+  if (byteCount > MAX_PHOTO_BYTES) {
+    throw new UserFacingError(
+      'This photo is too large',
+      `A photo can take up to ${MAX_PHOTO_BYTES / BYTES_PER_MEGABYTE} MB after resizing.`,
+    );
+  }
+}
+
 export function createPhotoStore(
   fileSystem: FileSystem,
   imageResizer: ImageResizer,
@@ -58,14 +67,13 @@ export function createPhotoStore(
         sourcePath,
         STORED_PHOTO_OPTIONS,
       );
-      if ((await fileSystem.getByteCount(resizedPath)) > MAX_PHOTO_BYTES) {
+      try {
+        assertWithinPhotoLimit(await fileSystem.getByteCount(resizedPath));
+        return await moveIntoStore(resizedPath);
+      } catch (error) {
         await removeQuietly(fileSystem, resizedPath);
-        throw new UserFacingError(
-          'This photo is too large',
-          `A photo can take up to ${MAX_PHOTO_BYTES / BYTES_PER_MEGABYTE} MB after resizing.`,
-        );
+        throw error;
       }
-      return moveIntoStore(resizedPath);
     },
     async copyPhoto(fileName) {
       if (!(await fileSystem.exists(getPath(fileName)))) {
