@@ -1,6 +1,20 @@
 import * as z from 'zod';
+import { ratesInputSchema } from '../rates/ratesInput';
 import type { DroneFormValues } from './droneForm';
 import { WEIGHT_UNITS } from './weight';
+
+const sectionSchema = z.record(z.string(), z.string());
+
+/** The structure that the form needs in order to render. It validates the text at Save. */
+const valuesStructureSchema = z.object({
+  name: z.string(),
+  photoUri: z.string().nullable(),
+  components: sectionSchema,
+  power: sectionSchema,
+  software: sectionSchema,
+  rates: ratesInputSchema.in,
+  pendingSnapshots: z.array(z.object({})),
+});
 
 /** The unsaved state of the drone form, which survives the process being killed. */
 export const droneDraftSchema = z.object({
@@ -8,9 +22,10 @@ export const droneDraftSchema = z.object({
   droneId: z.string(),
   /** The unit that the weights were typed in. */
   weightUnit: z.enum(WEIGHT_UNITS),
-  // The form validates the values at Save.
+  /** The stored drone's updatedAt when the draft was written. Absent for a new drone. */
+  baseUpdatedAt: z.string().optional(),
   values: z.custom<DroneFormValues>(
-    values => z.object({ name: z.string() }).safeParse(values).success,
+    values => valuesStructureSchema.safeParse(values).success,
   ),
 });
 

@@ -5,6 +5,7 @@ import { selectDrones } from '../selectors/recordSelectors';
 import { preferencesLoaded } from '../slices/preferencesSlice';
 import { recoveredDraftChanged, startupChanged } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
+import { loadDraft } from './draftThunks';
 
 function loadPreferences(): AppThunk {
   return async (dispatch, _, services) => {
@@ -16,7 +17,7 @@ function loadPreferences(): AppThunk {
 /** A draft's photo counts as a reference, so no file is removed unless the draft could be read. */
 function recoverFromPreviousRun(): AppThunk {
   return async (dispatch, getState, services) => {
-    const draft = await services.draft.load();
+    const draft = await dispatch(loadDraft());
     dispatch(recoveredDraftChanged(draft));
     const storedPhotos = selectDrones(getState()).map(drone => drone.photoUri);
     await services.fleet.removeUnusedFiles([
