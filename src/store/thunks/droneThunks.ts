@@ -5,7 +5,9 @@ import { UserFacingError } from '../../domain/errors';
 import { formatNumber } from '../../domain/formatting';
 import { MAX_DRONE_COUNT } from '../../domain/limits';
 import { recordsChanged } from '../recordActions';
+import { selectVisibleDrones } from '../selectors/fleetSelectors';
 import { selectDrone, selectDrones } from '../selectors/recordSelectors';
+import { filtersCleared } from '../slices/preferencesSlice';
 import type { AppThunk, RootState } from '../store';
 
 function assertBelowDroneLimit(state: RootState): void {
@@ -15,6 +17,10 @@ function assertBelowDroneLimit(state: RootState): void {
       `Quadbay holds up to ${formatNumber(MAX_DRONE_COUNT)} drones. Delete one to add another.`,
     );
   }
+}
+
+function isDroneVisible(state: RootState, droneId: string): boolean {
+  return selectVisibleDrones(state).some(drone => drone.id === droneId);
 }
 
 /** Adds the drone, or updates it when droneId exists. */
@@ -37,6 +43,10 @@ export function saveDrone(
     dispatch(
       recordsChanged(await fleet.saveDrone(drone, previous, pendingSnapshots)),
     );
+    // A new drone that a filter hides would look as if it had not been saved.
+    if (!previous && !isDroneVisible(getState(), droneId)) {
+      dispatch(filtersCleared());
+    }
   };
 }
 
