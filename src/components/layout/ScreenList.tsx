@@ -1,5 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { isValidElement, type ReactElement } from 'react';
+import {
+  isValidElement,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
+import { ListCell, RowCountContext } from './ListCell';
 import { useContentPadding } from './Screen';
 import { ScreenScrollView } from './ScreenScrollView';
 
@@ -10,6 +16,11 @@ const POSITION_MAINTENANCE = { disabled: true };
 export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
   const contentPadding = useContentPadding();
   const { data, ListHeaderComponent, ListEmptyComponent } = props;
+  const rowCount = useRef(0);
+  useLayoutEffect(() => {
+    rowCount.current = data?.length ?? 0;
+  }, [data]);
+
   if (
     !data?.length &&
     !ListHeaderComponent &&
@@ -19,11 +30,14 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
     return <ScreenScrollView>{ListEmptyComponent}</ScreenScrollView>;
   }
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={POSITION_MAINTENANCE}
-      contentContainerStyle={contentPadding}
-      {...props}
-    />
+    <RowCountContext value={rowCount}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={POSITION_MAINTENANCE}
+        contentContainerStyle={contentPadding}
+        {...props}
+      />
+    </RowCountContext>
   );
 }

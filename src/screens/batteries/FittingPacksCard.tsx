@@ -76,8 +76,9 @@ export function FittingPacksCard({ power }: { power: Power }): ReactElement {
         </DividedRows>
       ) : (
         <AppText color="foregroundMuted">
-          None yet. A pack fits when it has this cell count and connector, and a
-          similar capacity.
+          {power.connector === 'other'
+            ? 'None yet. A pack must have this drone’s connector, which is set to Other. Change it in Edit if that is not right.'
+            : 'None yet. A pack fits when it has this cell count and connector, and a similar capacity.'}
         </AppText>
       )}
       <Button

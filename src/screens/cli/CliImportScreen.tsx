@@ -21,7 +21,7 @@ export function CliImportScreen({
       { droneId, cliImport, section: 'software' },
       { merge: true },
     );
-    showToast({ message: 'Filled in from the CLI. Save to keep it.' });
+    showToast({ message: 'Filled in from the CLI' });
   }
 
   return source === null ? (

@@ -33,6 +33,11 @@ export function PackChips({
       packIds.includes(pack.id) ||
       (power && doesPackFit(pack, power)),
   );
+  const unchosenChargedIds = visiblePacks
+    .filter(
+      pack => pack.chargeState === 'charged' && !packIds.includes(pack.id),
+    )
+    .map(pack => pack.id);
   if (packs.length === 0) {
     return null;
   }
@@ -53,6 +58,13 @@ export function PackChips({
           onPress={() => onChange(toggleItem(packIds, id))}
         />
       ))}
+      {unchosenChargedIds.length > 1 && (
+        <Chip
+          label="All charged"
+          icon="check-all"
+          onPress={() => onChange([...packIds, ...unchosenChargedIds])}
+        />
+      )}
       {visiblePacks.length < packs.length && (
         <Chip
           label="Other packs"

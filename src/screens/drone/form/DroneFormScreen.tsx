@@ -73,8 +73,8 @@ export function DroneFormScreen({
   });
   const form = useForm({ defaultValues, resolver, mode: 'onTouched' });
   const [section, setSection] = useState(route.params.section ?? 'general');
-  // Each blocked Save remounts the section, which scrolls it to the top.
-  const [blockedSaveCount, setBlockedSaveCount] = useState(0);
+  // Remounts the section, which scrolls it to the top, after a blocked Save or an import.
+  const [scrollResetCount, setScrollResetCount] = useState(0);
   const { reset, getValues } = form;
 
   useEffect(() => {
@@ -88,12 +88,13 @@ export function DroneFormScreen({
       reset(applyCliImport(getValues(), cliImport), {
         keepDefaultValues: true,
       });
+      setScrollResetCount(count => count + 1);
     }
   }, [cliImport, getValues, reset]);
 
   function showFirstError(errors: object): void {
     setSection(listInvalidSections(errors)[0] ?? section);
-    setBlockedSaveCount(count => count + 1);
+    setScrollResetCount(count => count + 1);
   }
 
   const Section = SECTIONS[section];
@@ -111,7 +112,7 @@ export function DroneFormScreen({
         }
       >
         <FormTabs section={section} onChange={setSection} />
-        <ScreenScrollView key={`${section} ${blockedSaveCount}`}>
+        <ScreenScrollView key={`${section} ${scrollResetCount}`}>
           <FadeIn style={styles.section}>
             <Section session={session} />
           </FadeIn>
