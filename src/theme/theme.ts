@@ -18,7 +18,7 @@ const LIGHT_COLORS = {
   summaryEnd: '#0B4FC8',
   summaryTile: 'rgba(255, 255, 255, 0.12)',
   onSummary: '#FFFFFF',
-  onSummaryMuted: '#DCE8FF',
+  onSummaryMuted: '#EEF4FF',
   switchTrack: '#8B95A7',
   switchThumb: '#FFFFFF',
   toast: '#1A1D26',

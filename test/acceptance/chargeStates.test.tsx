@@ -127,6 +127,17 @@ describe('what can I fly today?', () => {
     expect(screen.queryByText('Wreck')).toBeNull();
   });
 
+  test('lists the drones after the fourth on request', async () => {
+    const names = ['One', 'Two', 'Three', 'Four', 'Zulu'];
+    await startWithPacks(Array(5).fill('charged'), {
+      drones: names.map(name => buildFullDrone({ name })),
+    });
+    await press('Batteries');
+    expect(screen.queryByText('Zulu')).toBeNull();
+    await press('Show all 5');
+    expect(getRowValue('Zulu')).toBe('1 of 6 packs');
+  });
+
   test('follows a change of charge state', async () => {
     await startWithPacks(['storage'], { drones });
     await press('Batteries');

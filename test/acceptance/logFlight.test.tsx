@@ -148,3 +148,16 @@ test('sorted by last flown, a new flight moves its drone to the top', async () =
   await press('Log 1 pack');
   expect(listCardNames()).toEqual(['Bravo', 'Charlie', 'Alpha']);
 });
+
+test('All charged chooses every charged pack that fits', async () => {
+  await openFlightSheet();
+  await press('All charged');
+  expect(screen.getByRole('button', { name: 'Log 2 packs' })).toBeOnTheScreen();
+});
+
+test('the long-press menu starts a crash entry', async () => {
+  await startApp({ drones: [DRONE] });
+  await openDroneMenu('Fiver');
+  await press('Log crash or repair');
+  expect(screen.getByRole('radio', { name: 'Crash' })).toBeChecked();
+});

@@ -9,7 +9,8 @@ test.each([
   ['repair', 'grounded', 'ready'],
   ['repair', 'ready', null],
   ['flight', 'maintenance', null],
-  ['partChange', 'maintenance', null],
+  ['partChange', 'maintenance', 'ready'],
+  ['partChange', 'building', null],
   ['note', 'ready', null],
 ])('a %s of a drone in %s suggests %s', (kind, status, expectedStatus) => {
   expect(getSuggestedStatus(kind, status)).toBe(expectedStatus);

@@ -13,5 +13,8 @@ export function getSuggestedStatus(
   ) {
     return 'maintenance';
   }
+  if (kind === 'partChange' && currentStatus === 'maintenance') {
+    return 'ready';
+  }
   return kind === 'repair' && currentStatus !== 'ready' ? 'ready' : null;
 }

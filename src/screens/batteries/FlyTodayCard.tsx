@@ -1,11 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card, DividedRows } from '../../components/Card';
 import { ValueRow } from '../../components/ValueRows';
 import type { PackAllocation } from '../../domain/battery/allocatePacks';
 import { formatCount } from '../../domain/formatting';
 import { useAppSelector } from '../../store/hooks';
 import { selectPackAllocations } from '../../store/selectors/recordSelectors';
+
+/** Keeps the packs below this card within reach. */
+const COLLAPSED_ROW_COUNT = 4;
 
 function formatAllocation({ drone, packCount }: PackAllocation): string {
   const preferredCount = drone.power.packCount ?? 0;
@@ -32,11 +36,13 @@ function describeRemainder(readyCount: number, flyableCount: number): string {
 export function FlyTodayCard(): ReactElement {
   const allocations = useAppSelector(selectPackAllocations);
   const flyable = allocations.filter(({ packCount }) => packCount > 0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visible = isExpanded ? flyable : flyable.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Card title="What can I fly today?">
       {flyable.length > 0 && (
         <DividedRows>
-          {flyable.map(allocation => (
+          {visible.map(allocation => (
             <ValueRow
               key={allocation.drone.id}
               label={allocation.drone.name}
@@ -44,6 +50,13 @@ export function FlyTodayCard(): ReactElement {
             />
           ))}
         </DividedRows>
+      )}
+      {visible.length < flyable.length && (
+        <Button
+          variant="link"
+          label={`Show all ${flyable.length}`}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
       <AppText variant="detail" color="foregroundMuted">
         {describeRemainder(allocations.length, flyable.length)}

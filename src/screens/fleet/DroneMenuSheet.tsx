@@ -10,6 +10,7 @@ import type { SheetController } from '../../hooks/useSheet';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDroneActions } from '../drone/useDroneActions';
 import { useLogFlight } from '../logbook/useAddEntry';
+import { useOpenNewEntry } from '../logbook/useOpenNewEntry';
 
 /** The long-press menu of a card. */
 export function DroneMenuSheet({
@@ -22,6 +23,7 @@ export function DroneMenuSheet({
   const navigation = useAppNavigation();
   const { duplicateDrone, deleteDrone, changeStatus } = useDroneActions();
   const logFlight = useLogFlight();
+  const openNewEntry = useOpenNewEntry(drone);
   const { close } = controller;
   return (
     <Sheet controller={controller} title={drone.name}>
@@ -45,6 +47,12 @@ export function DroneMenuSheet({
           onPress={() =>
             close(() => logFlight(createEntry(drone.id, 'flight')))
           }
+        />
+        <ListRow
+          title="Log crash or repair"
+          icon="wrench-outline"
+          trailing={null}
+          onPress={() => close(openNewEntry)}
         />
         <ListRow
           title="Edit"

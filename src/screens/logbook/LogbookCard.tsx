@@ -7,7 +7,6 @@ import { Columns } from '../../components/layout/Stack';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ValueRow } from '../../components/ValueRows';
 import type { Drone } from '../../domain/drone/drone';
-import { createEntry } from '../../domain/logbook/logEntry';
 import {
   getServiceStatus,
   listFlightTotalRows,
@@ -19,6 +18,7 @@ import { useAppSelector, useToday } from '../../store/hooks';
 import { selectLogSummary } from '../../store/selectors/recordSelectors';
 import { loadTimelinePage } from '../../store/thunks/logbookThunks';
 import { EntryRow } from './EntryRow';
+import { useOpenNewEntry } from './useOpenNewEntry';
 
 const LATEST_ENTRY_COUNT = 3;
 
@@ -44,15 +44,7 @@ export function LogbookCard({ drone }: { drone: Drone }): ReactElement {
     ),
   );
   const service = getServiceStatus(drone, summary, today);
-
-  function addEntry(): void {
-    const isServiceDue = service?.isDue ?? false;
-    const needsRepair = isServiceDue || drone.status === 'maintenance';
-    const entry = createEntry(droneId, needsRepair ? 'repair' : 'crash', {
-      resetsService: isServiceDue,
-    });
-    navigation.navigate('EntryForm', { entry, isNew: true });
-  }
+  const openNewEntry = useOpenNewEntry(drone);
 
   return (
     <Card title="Logbook" accessory={service && <ServiceLabel {...service} />}>
@@ -71,7 +63,7 @@ export function LogbookCard({ drone }: { drone: Drone }): ReactElement {
         </AppText>
       )}
       <Columns>
-        <Button variant="outline" label="Add entry" onPress={addEntry} />
+        <Button variant="outline" label="Add entry" onPress={openNewEntry} />
         <Button
           variant="outline"
           label="Timeline"
