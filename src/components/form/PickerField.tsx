@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../Button';
 import { Field } from './Field';
@@ -46,7 +46,7 @@ interface PickerFieldProps {
   onChoose?(value: string): void;
 }
 
-export function PickerField({
+export const PickerField = memo(function PickerFieldView({
   name,
   label,
   options,
@@ -85,4 +85,4 @@ export function PickerField({
       />
     </Field>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import type { NumberRange } from '../../domain/input/numberRange';
@@ -14,7 +14,7 @@ export interface TextFieldProps
   unit?: string;
 }
 
-export function TextField({
+export const TextField = memo(function TextFieldView({
   name,
   label,
   warning,
@@ -58,7 +58,7 @@ export function TextField({
       )}
     </Field>
   );
-}
+});
 
 /** Takes its unit and its keypad from the range. */
 export function NumberField({

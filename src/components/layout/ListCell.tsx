@@ -9,7 +9,6 @@ export const RowCountContext = createContext({ current: 0 });
  * shrunk, and FlashList then throws "index out of bounds" (Shopify/flash-list#2291).
  */
 export function ListCell({
-  index,
   onLayout,
   ...props
 }: ViewProps & { index: number }): ReactElement {
@@ -17,7 +16,7 @@ export function ListCell({
   return (
     <View
       {...props}
-      onLayout={event => index < rowCount.current && onLayout?.(event)}
+      onLayout={event => props.index < rowCount.current && onLayout?.(event)}
     />
   );
 }

@@ -39,9 +39,14 @@ function getSearchableText(drone: Drone): string {
   return text;
 }
 
+/** Builds the drones' searchable text ahead of the first query. */
+export function indexDrones(drones: readonly Drone[]): void {
+  drones.forEach(getSearchableText);
+}
+
 /**
  * Returns a search that keeps the order of drones. It ignores case and
- * accents, and every word must match. Nothing is indexed before the first query.
+ * accents, and every word must match.
  */
 export function createDroneSearch(drones: readonly Drone[]): DroneSearch {
   let previousQuery = '';

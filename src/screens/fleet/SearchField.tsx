@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { useIsLargeText } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { searchTextChanged } from '../../store/slices/sessionSlice';
+import { prepareSearch } from '../../store/thunks/searchThunks';
 import { RADII, SPACING } from '../../theme/theme';
 import { createStylesHook } from '../../theme/ThemeContext';
 
@@ -27,6 +28,7 @@ export function SearchField(): ReactElement {
         autoCapitalize="none"
         returnKeyType="search"
         value={searchText}
+        onFocus={() => dispatch(prepareSearch())}
         onChangeText={text => dispatch(searchTextChanged(text))}
       />
       {searchText !== '' && (

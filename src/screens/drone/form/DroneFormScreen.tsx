@@ -18,7 +18,7 @@ import {
 } from '../../../domain/drone/droneForm';
 import type { DroneSection } from '../../../domain/drone/labels';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAppSelector, usePreference } from '../../../store/hooks';
+import { useAppStore, usePreference } from '../../../store/hooks';
 import { selectDrone } from '../../../store/selectors/recordSelectors';
 import { SPACING } from '../../../theme/theme';
 import { SectionTabs } from '../SectionTabs';
@@ -56,9 +56,11 @@ export function DroneFormScreen({
   route,
 }: ScreenProps<'DroneForm'>): ReactElement {
   const { droneId, draft, cliImport } = route.params;
-  const storedDrone = useAppSelector(state => selectDrone(state, droneId));
+  const store = useAppStore();
   const preferredUnit = usePreference('weightUnit');
   const [{ session, defaultValues, resolver }] = useState(() => {
+    // Read once, so that Save does not re-render the form that it closes.
+    const storedDrone = selectDrone(store.getState(), droneId);
     const weightUnit = draft?.weightUnit ?? preferredUnit;
     return {
       session: {
