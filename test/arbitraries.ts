@@ -68,7 +68,7 @@ function generateOptionalNumber(range: NumberRange) {
   return fc.option(generateNumber(range));
 }
 
-export const ratesArbitrary = fc.constantFrom(...RATE_TYPES).chain(rateType => {
+const ratesArbitrary = fc.constantFrom(...RATE_TYPES).chain(rateType => {
   const { columns } = RATE_TYPE_DEFINITIONS[rateType];
   return fc.record({
     rateType: fc.constant(rateType),

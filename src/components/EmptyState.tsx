@@ -63,6 +63,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.accentSurface,
   },
   title: { marginTop: SPACING.small },
-  text: { textAlign: 'center' },
+  text: { alignSelf: 'stretch', textAlign: 'center' },
   actions: { alignSelf: 'stretch', gap: SPACING.small, marginTop: SPACING.gap },
 }));

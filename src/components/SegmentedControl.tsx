@@ -197,7 +197,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 8,
   },
   narrowSegment: { paddingHorizontal: 3 },
-  largeTextSegment: { paddingHorizontal: 12 },
+  largeTextSegment: { paddingHorizontal: 8 },
   fill: {
     ...StyleSheet.absoluteFill,
     top: 3,

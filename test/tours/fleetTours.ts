@@ -1,23 +1,53 @@
+import type { Page } from '@playwright/test';
 import { openSampleDrone, type Tour } from './tour';
 
-const tourStartup: Tour = async ({ page, openApp, press, capture }) => {
+/** Edits the bytes of the preview's stored database. Both texts must have the same length. */
+function replaceInDatabase(page: Page, text: string, replacement: string) {
+  return page.evaluate(
+    async ([from, to]) => {
+      const awaitRequest = request =>
+        new Promise(
+          resolve => (request.onsuccess = () => resolve(request.result)),
+        );
+      const database = await awaitRequest(indexedDB.open('keyval-store'));
+      const store = database
+        .transaction('keyval', 'readwrite')
+        .objectStore('keyval');
+      const bytes = await awaitRequest(store.get('database'));
+      const content = Array.from(bytes, byte => String.fromCharCode(byte)).join(
+        '',
+      );
+      const editedBytes = Uint8Array.from(
+        content.replaceAll(from, to),
+        character => character.charCodeAt(0),
+      );
+      await awaitRequest(store.put(editedBytes, 'database'));
+      database.close();
+    },
+    [text, replacement],
+  );
+}
+
+const tourStartup: Tour = async context => {
+  const { page, openApp, press, typeText, capture } = context;
   await openApp();
   await capture('empty-fleet', 'No drones yet');
   await press('Report');
   await capture('empty-report', 'Nothing to report');
 
-  const malformedDraft = {
-    droneId: 'a',
-    weightUnit: 'g',
-    values: { name: 'Fiver', pendingSnapshots: null },
-  };
-  await page.evaluate(
-    draft => localStorage.setItem('droneDraft', JSON.stringify(draft)),
-    malformedDraft,
-  );
+  await press('Back');
+  await press('Add drone');
+  await typeText('Name', 'Fiver');
+  await page.waitForFunction(() => localStorage.getItem('droneDraft'));
   await page.reload();
   await capture('draft-recovery', 'Continue where you left off?');
-  await press('Continue editing');
+  await press('Discard');
+
+  await openApp({ loadsSample: true });
+  await page.getByText('ready to fly').waitFor();
+  await replaceInDatabase(page, '"Actual"', '"Broken"');
+  await page.reload();
+  await openSampleDrone(context, 'Fiver');
   await press('Software', 'tab');
   await capture('render-error', 'Something went wrong');
 

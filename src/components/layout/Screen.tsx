@@ -110,7 +110,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 6,
+    padding: 6,
   },
   title: { flex: 1, textAlign: 'center' },
   trailing: { minWidth: MIN_TOUCH_SIZE },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Rates } from '../../domain/rates/rates';
 import { buildRateTable, type RateTable } from '../../domain/rates/rateTable';
 import { useIsLargeText } from '../../hooks/useLayout';
@@ -9,6 +9,8 @@ import { Stack } from '../layout/Stack';
 import { LegendItem } from '../LineChart';
 import { ValueRow } from '../ValueRows';
 import { getAxisLegend } from './RateChart';
+
+const AXIS_COLUMN_WIDTH = 68;
 
 /** Five columns do not fit at large text sizes, so each axis becomes a list. */
 function AxisLists({ columnLabels, rows }: RateTable): ReactElement {
@@ -32,18 +34,17 @@ export function RatesTable({ rates }: { rates: Rates }): ReactElement {
   if (useIsLargeText()) {
     return <AxisLists {...table} />;
   }
-  const getCellStyle = (index: number): TextStyle =>
-    index === 0 ? styles.wideCell : styles.cell;
   return (
     <DividedRows>
       <View aria-hidden style={[styles.row, styles.headerRow]}>
-        <View style={styles.axisCell} />
         {columnLabels.map((label, index) => (
           <AppText
             key={label}
             variant="caption"
             color="foregroundMuted"
-            style={[getCellStyle(index), index > 0 && styles.heading]}
+            style={
+              index === 0 ? styles.firstHeading : [styles.cell, styles.heading]
+            }
           >
             {label}
           </AppText>
@@ -67,7 +68,7 @@ export function RatesTable({ rates }: { rates: Rates }): ReactElement {
               color={
                 index === cells.length - 1 ? 'foregroundMuted' : 'foreground'
               }
-              style={[getCellStyle(index), styles.number]}
+              style={[styles.cell, styles.number]}
             >
               {cell}
             </AppText>
@@ -81,9 +82,14 @@ export function RatesTable({ rates }: { rates: Rates }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 9 },
   headerRow: { alignItems: 'flex-end', paddingTop: 0, paddingBottom: 6 },
-  axisCell: { width: 68 },
-  wideCell: { flex: 1.4, textAlign: 'right' },
+  axisCell: { width: AXIS_COLUMN_WIDTH },
   cell: { flex: 1, textAlign: 'right' },
-  heading: { paddingLeft: 8 },
+  heading: { paddingLeft: 6 },
+  // Spans the axis column too, which leaves room for the longest label.
+  firstHeading: {
+    flexBasis: AXIS_COLUMN_WIDTH,
+    flexGrow: 1,
+    textAlign: 'right',
+  },
   number: { fontVariant: ['tabular-nums'] },
 });

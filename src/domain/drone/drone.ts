@@ -54,7 +54,6 @@ export type DroneStatus = (typeof DRONE_STATUSES)[number];
 export type Chemistry = (typeof CHEMISTRIES)[number];
 export type Connector = (typeof CONNECTORS)[number];
 export type FcFirmware = (typeof FC_FIRMWARES)[number];
-export type EscFirmware = (typeof ESC_FIRMWARES)[number];
 
 export const MAX_NAME_LENGTH = 60;
 

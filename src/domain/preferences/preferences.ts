@@ -4,7 +4,7 @@ import { DRONE_CLASSES, DRONE_STATUSES } from '../drone/drone';
 import { WEIGHT_UNITS } from '../drone/weight';
 import { SORT_KEYS } from '../fleet/sortDrones';
 
-export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 const optionalTimestampSchema = timestampSchema.nullable().catch(null);

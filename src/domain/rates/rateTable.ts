@@ -18,7 +18,7 @@ export const AXIS_DASH_ARRAYS: Record<Axis, number[]> = {
   yaw: [1, 5],
 };
 
-export const FULL_STICK_LABEL = 'Full stick °/s';
+const FULL_STICK_LABEL = 'Full stick °/s';
 
 export interface RateTable {
   /** The type's three column labels, then the full-stick speed. */
