@@ -9,7 +9,7 @@ export interface DroneLogSummary {
 }
 
 /** The records that are kept in memory. */
-export interface FleetRecords {
+export interface LoadedRecords {
   drones: Drone[];
   logSummaries: DroneLogSummary[];
   packs: PackWithCycles[];

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { describeError, type ErrorDescription } from '../domain/errors';
+import type { ProgressListener } from '../domain/progress';
 import { useAction } from './useAction';
-
-type ProgressListener = (fraction: number) => void;
 
 interface ProgressTask<Arguments extends unknown[]> {
   run(...args: Arguments): Promise<void>;

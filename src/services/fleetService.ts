@@ -2,7 +2,7 @@ import type { Drone } from '../domain/drone/drone';
 import { createDroneCopy } from '../domain/drone/duplicateDrone';
 import { createEntry } from '../domain/logbook/logEntry';
 import type {
-  FleetRecords,
+  LoadedRecords,
   OnDemandCollection,
   RecordChanges,
 } from '../domain/recordChanges';
@@ -20,7 +20,7 @@ import {
 import type { Storage } from './storage';
 
 export interface FleetService {
-  loadRecords(): Promise<FleetRecords>;
+  loadRecords(): Promise<LoadedRecords>;
   /** previous is the stored version of the drone, if there is one. */
   saveDrone(
     drone: Drone,

@@ -11,6 +11,7 @@ import { ValueRow } from '../ValueRows';
 import { getAxisLegend } from './RateChart';
 
 const AXIS_COLUMN_WIDTH = 68;
+const HEADING_GAP = 6;
 
 /** Five columns do not fit at large text sizes, so each axis becomes a list. */
 function AxisLists({ columnLabels, rows }: RateTable): ReactElement {
@@ -84,10 +85,10 @@ const styles = StyleSheet.create({
   headerRow: { alignItems: 'flex-end', paddingTop: 0, paddingBottom: 6 },
   axisCell: { width: AXIS_COLUMN_WIDTH },
   cell: { flex: 1, textAlign: 'right' },
-  heading: { paddingLeft: 6 },
+  heading: { paddingLeft: HEADING_GAP },
   // Spans the axis column too, which leaves room for the longest label.
   firstHeading: {
-    flexBasis: AXIS_COLUMN_WIDTH,
+    flexBasis: AXIS_COLUMN_WIDTH + HEADING_GAP,
     flexGrow: 1,
     textAlign: 'right',
   },

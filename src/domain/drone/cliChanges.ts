@@ -26,7 +26,7 @@ export interface CliImport {
   snapshot: PendingSnapshot | null;
 }
 
-export interface CliChange {
+export interface CliFieldChange {
   proposal: CliProposal;
   label: string;
   /** The empty string when the field is empty. */
@@ -144,7 +144,7 @@ function formatFieldText(
 export function describeCliChange(
   values: DroneFormValues,
   proposal: CliProposal,
-): CliChange {
+): CliFieldChange {
   const { field } = proposal;
   const currentText = formatFieldText(values, field);
   const newText = formatFieldText(applyProposal(values, proposal), field);

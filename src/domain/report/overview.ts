@@ -1,11 +1,9 @@
 import { DRONE_RANGES, DRONE_STATUSES, type Drone } from '../drone/drone';
-import { formatOptionalQuantity } from '../drone/fieldRows';
 import {
-  CLASS_LABELS,
-  FIELD_LABELS,
-  formatFirmware,
-  STATUS_LABELS,
-} from '../drone/labels';
+  formatDroneSubtitle,
+  formatOptionalQuantity,
+} from '../drone/fieldRows';
+import { FIELD_LABELS, formatFirmware, STATUS_LABELS } from '../drone/labels';
 import { formatListWeight } from '../drone/weight';
 import { countDronesByStatus } from '../fleet/fleetRows';
 import { formatNumber, joinParts } from '../formatting';
@@ -62,9 +60,7 @@ function renderDroneRow(
     <td>${renderPicture(drone.droneClass, photo?.thumbnail)}</td>
     <td>
       <strong>${drone.name}</strong>
-      <div class="muted single-line">
-        ${joinParts([CLASS_LABELS[drone.droneClass], drone.frame])}
-      </div>
+      <div class="muted single-line">${formatDroneSubtitle(drone)}</div>
     </td>
     <td>${renderStatusBadge(drone.status)}</td>
     <td>${renderValue(formatListWeight(drone, options.weightUnit))}</td>

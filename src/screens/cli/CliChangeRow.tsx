@@ -5,12 +5,12 @@ import { ChoiceIndicator } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
 import { ValueChange } from '../../components/ValueChange';
-import type { CliChange } from '../../domain/drone/cliChanges';
+import type { CliFieldChange } from '../../domain/drone/cliChanges';
 import { EMPTY_VALUE } from '../../domain/formatting';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/theme';
 
 interface CliChangeRowProps {
-  change: CliChange;
+  change: CliFieldChange;
   isAccepted: boolean;
   onToggle(): void;
 }

@@ -17,7 +17,7 @@ import {
 } from '../../domain/cli/cliProposals';
 import {
   describeCliChange,
-  type CliChange,
+  type CliFieldChange,
   type CliImport,
 } from '../../domain/drone/cliChanges';
 import type { DroneFormValues } from '../../domain/drone/droneForm';
@@ -60,7 +60,7 @@ export function CliReview({
   const changes = listCliProposals(output, profileIndex).map(proposal =>
     describeCliChange(values, proposal),
   );
-  const isAccepted = (change: CliChange): boolean =>
+  const isAccepted = (change: CliFieldChange): boolean =>
     change.canApply && (choices[change.proposal.field] ?? change.isPreselected);
   const proposals = changes.filter(isAccepted).map(change => change.proposal);
   const missingRatesReason = getMissingRatesReason(output, profileIndex);

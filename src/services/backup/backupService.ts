@@ -2,12 +2,13 @@ import {
   summarizeBackup,
   type BackupSummary,
 } from '../../domain/backup/backupSummary';
+import type { ProgressListener } from '../../domain/progress';
 import type { Platform } from '../../platform/types';
 import { removeQuietly } from '../files';
 import type { Storage } from '../storage';
 import type { BackupContext } from './backupContext';
 import { selectFleetRecords, selectStoredKeys } from './fleetRecords';
-import { runWithProgress, type ProgressListener } from './progress';
+import { runWithProgress } from './progress';
 import { readBackupFile, type BackupContents } from './readBackupFile';
 import { mergeFleet, replaceFleet } from './restoreFleet';
 import { listSafetyBackups, type SafetyBackup } from './safetyBackups';

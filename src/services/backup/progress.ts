@@ -1,9 +1,8 @@
 import type { ProgressReporter } from '../../domain/backup/backupFormat';
+import type { ProgressListener } from '../../domain/progress';
 
 const TIME_SLICE_MS = 50;
 const MIN_FRACTION_STEP = 0.01;
-
-export type ProgressListener = (fraction: number) => void;
 
 /**
  * Hands the task a reporter that calls onProgress at most once per percent and yields

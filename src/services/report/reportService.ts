@@ -11,6 +11,7 @@ import {
   MAX_REPORT_DRONE_COUNT,
 } from '../../domain/report/reportLimits';
 import type { ReportOptions } from '../../domain/report/reportOptions';
+import type { ProgressListener } from '../../domain/progress';
 import type { Platform, SqlConnection } from '../../platform/types';
 import { selectTimelinePage } from '../database/repositories/logEntries';
 import { selectLogSummary } from '../database/repositories/logSummaries';
@@ -29,7 +30,7 @@ export interface ReportService {
   buildReport(
     drones: Drone[],
     options: ReportOptions,
-    onProgress: (fraction: number) => void,
+    onProgress: ProgressListener,
   ): Promise<string>;
 }
 
@@ -79,7 +80,7 @@ export function createReportService(
   async function loadSheets(
     drones: Drone[],
     options: ReportOptions,
-    onProgress: (fraction: number) => void,
+    onProgress: ProgressListener,
   ): Promise<BuildSheet[]> {
     const photoCount = drones.filter(drone => drone.photoUri !== null).length;
     const photoLimits = calculatePhotoLimits(photoCount);

@@ -1,11 +1,11 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import type {
-  FleetRecords,
+  LoadedRecords,
   OnDemandCollection,
 } from '../../domain/recordChanges';
 import { recordsChanged, recordsLoaded } from '../recordActions';
 
-interface RecordsState extends FleetRecords {
+interface RecordsState extends LoadedRecords {
   /** Each counter rises when its collection changes, which makes screens read it again. */
   revisions: Record<OnDemandCollection, number>;
 }

@@ -1,4 +1,5 @@
 import { getCurrentTimestamp } from '../../domain/dates';
+import type { ProgressListener } from '../../domain/progress';
 import type {
   ExportedBackup,
   ImportMode,
@@ -12,8 +13,6 @@ import type { AppThunk } from '../store';
 import { loadRecords } from './startupThunks';
 
 export type { ImportMode, SafetyBackup, StagedBackup };
-
-type ProgressListener = (fraction: number) => void;
 
 const BACKUP_MIME_TYPE = 'application/json';
 

@@ -1,0 +1,2 @@
+/** Takes a fraction from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
