@@ -6,7 +6,6 @@ import { useToday } from '../../store/hooks';
 import { useTheme } from '../../theme/ThemeContext';
 import { Field } from './Field';
 import { FieldValue } from './FieldValue';
-import { ClearButton } from './PickerField';
 
 interface DateFieldProps {
   /** The field's path in the surrounding form. */
@@ -30,12 +29,7 @@ export function DateField({
     <Field
       label={label}
       error={fieldState.error?.message}
-      accessory={
-        isClearable &&
-        hasDate && (
-          <ClearButton fieldLabel={label} onPress={() => field.onChange('')} />
-        )
-      }
+      onClear={isClearable && hasDate ? () => field.onChange('') : undefined}
     >
       <FieldValue
         text={hasDate ? formatDate(field.value) : undefined}

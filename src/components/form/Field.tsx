@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../theme/theme';
 import { createStylesHook, useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 
 export const INPUT_HEIGHT = 48;
 
@@ -17,8 +18,8 @@ export interface FieldProps {
 
 interface FieldFrameProps extends FieldProps, PropsWithChildren {
   isFocused?: boolean;
-  /** A button beside the box. */
-  accessory?: ReactNode;
+  /** Adds a Clear button beside the box. */
+  onClear?(): void;
 }
 
 export function FieldLabel({ label }: { label: string }): ReactElement {
@@ -36,7 +37,7 @@ export function Field({
   warning,
   hint,
   isFocused,
-  accessory,
+  onClear,
   children,
 }: FieldFrameProps): ReactElement {
   const styles = useStyles();
@@ -56,7 +57,14 @@ export function Field({
         >
           {children}
         </View>
-        {accessory}
+        {onClear && (
+          <Button
+            variant="link"
+            label="Clear"
+            accessibilityLabel={`Clear ${label}`}
+            onPress={onClear}
+          />
+        )}
       </View>
       {problem ? (
         <AppText

@@ -6,7 +6,7 @@ import {
 } from 'react-hook-form';
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useDeletion, type Deletion } from '../../hooks/useDeletion';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { IconButton } from '../IconButton';
 import { BarButton, CancelButton } from '../layout/ActionBar';
@@ -21,8 +21,8 @@ interface FormScreenProps<
   form: UseFormReturn<Values, unknown, Output>;
   saveLabel?: string;
   onSave(output: Output): Promise<void>;
-  /** Adds a Delete button, which asks title before it deletes. */
-  deletion?: { title: string; onDelete(): Promise<void> };
+  /** Adds a Delete button. */
+  deletion?: Deletion;
 }
 
 /** A one-page form with Cancel, Save and the discard question. It closes after a save. */
@@ -35,33 +35,28 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
 }: FormScreenProps<Values, Output>): ReactElement {
   const navigation = useNavigation();
-  const { confirmDeletion } = useDialogs();
+  const runDeletion = useDeletion('Could not delete');
   const liftGuard = useDiscardGuard(form.formState.isDirty);
 
-  function closeForm(): void {
+  async function deleteRecord(): Promise<void> {
+    await deletion?.onDelete();
     liftGuard();
-    navigation.goBack();
   }
 
   const save = useAction('Could not save', () =>
     form.handleSubmit(async output => {
       await onSave(output);
-      closeForm();
+      liftGuard();
+      navigation.goBack();
     })(),
   );
-  const remove = useAction('Could not delete', async () => {
-    if (deletion && (await confirmDeletion(deletion.title))) {
-      await deletion.onDelete();
-      closeForm();
-    }
-  });
 
   const deleteButton = deletion && (
     <IconButton
       label="Delete"
       icon="trash-can-outline"
       color="danger"
-      onPress={remove.run}
+      onPress={() => runDeletion({ ...deletion, onDelete: deleteRecord })}
     />
   );
   return (

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Button } from '../Button';
 import { Field } from './Field';
 import { FieldValue } from './FieldValue';
 import {
@@ -17,23 +16,6 @@ export function createOptions<Value extends string | number>(
     value: String(value),
     label: getLabel(value),
   }));
-}
-
-export function ClearButton({
-  fieldLabel,
-  onPress,
-}: {
-  fieldLabel: string;
-  onPress(): void;
-}): ReactElement {
-  return (
-    <Button
-      variant="link"
-      label="Clear"
-      accessibilityLabel={`Clear ${fieldLabel}`}
-      onPress={onPress}
-    />
-  );
 }
 
 interface PickerFieldProps {
@@ -65,11 +47,8 @@ export const PickerField = memo(function PickerFieldView({
     <Field
       label={label}
       error={fieldState.error?.message}
-      accessory={
-        isClearable &&
-        field.value !== '' && (
-          <ClearButton fieldLabel={label} onPress={() => field.onChange('')} />
-        )
+      onClear={
+        isClearable && field.value !== '' ? () => field.onChange('') : undefined
       }
     >
       <FieldValue

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useIsLargeText } from '../../hooks/useLayout';
 import {
   BUTTON_HEIGHT,
@@ -23,14 +23,8 @@ export function BarButton(props: ButtonProps): ReactElement {
 }
 
 export function CancelButton(): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <BarButton
-      variant="secondary"
-      label="Cancel"
-      onPress={() => navigation.isFocused() && navigation.goBack()}
-    />
-  );
+  const closeScreen = useCloseScreen();
+  return <BarButton variant="secondary" label="Cancel" onPress={closeScreen} />;
 }
 
 interface ToolButtonProps {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -8,6 +7,7 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/theme';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
@@ -39,13 +39,7 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
-  // A second tap must not also close the screen below.
-  const closeScreen = (): void => {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
+  const closeScreen = useCloseScreen();
   return (
     <View style={styles.header}>
       <IconButton

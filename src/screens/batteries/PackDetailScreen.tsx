@@ -16,7 +16,7 @@ import {
 import { formatDate } from '../../domain/dates';
 import { formatNumber } from '../../domain/formatting';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useDeletion } from '../../hooks/useDeletion';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -28,17 +28,13 @@ import { ResistanceCard } from './ResistanceCard';
 function PackActions({ pack }: { pack: PackWithCycles }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { confirmDeletion } = useDialogs();
-  const remove = useAction('Could not delete this pack', async () => {
-    const isConfirmed = await confirmDeletion(
-      `Delete ${pack.label}?`,
+  const runDeletion = useDeletion('Could not delete this pack');
+  const deletion = {
+    title: `Delete ${pack.label}?`,
+    message:
       'Its cycles and readings go too. Your flights stay. To keep its history, retire it instead.',
-    );
-    if (isConfirmed) {
-      await dispatch(deletePack(pack.id));
-      navigation.goBack();
-    }
-  });
+    onDelete: () => dispatch(deletePack(pack.id)),
+  };
 
   function addSimilarPacks(): void {
     const { cells, chemistry, capacityMah, connector } = pack;
@@ -63,7 +59,7 @@ function PackActions({ pack }: { pack: PackWithCycles }): ReactElement {
         label="Delete"
         icon="trash-can-outline"
         color="danger"
-        onPress={remove.run}
+        onPress={() => runDeletion(deletion)}
       />
       <BarButton
         label="Edit"

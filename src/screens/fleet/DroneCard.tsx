@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge, Tag } from '../../components/Badge';
+import { Tag } from '../../components/Badge';
 import { getCardFrame } from '../../components/Card';
 import { DronePhoto } from '../../components/drone/DronePhoto';
 import {
@@ -29,6 +29,7 @@ import {
 } from '../../store/selectors/recordSelectors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/theme';
 import { createStylesHook } from '../../theme/ThemeContext';
+import { ServiceLabel } from '../logbook/ServiceLabel';
 
 const MENU_ACTION = { name: 'longpress', label: 'More actions' };
 
@@ -103,13 +104,7 @@ export const DroneCard = memo(function DroneCardView({
               {tags.map(tag => (
                 <Tag key={tag} label={tag} />
               ))}
-              {service?.isDue && (
-                <Badge
-                  label={service.label}
-                  icon="wrench-clock"
-                  color="warning"
-                />
-              )}
+              {service?.isDue && <ServiceLabel {...service} />}
             </Inline>
             {reason && (
               <AppText

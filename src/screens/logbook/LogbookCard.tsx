@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { Badge, Tag } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card, DividedRows } from '../../components/Card';
 import { Columns } from '../../components/layout/Stack';
@@ -10,7 +9,6 @@ import type { Drone } from '../../domain/drone/drone';
 import {
   getServiceStatus,
   listFlightTotalRows,
-  type ServiceStatus,
 } from '../../domain/logbook/logSummary';
 import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
@@ -18,17 +16,10 @@ import { useAppSelector, useToday } from '../../store/hooks';
 import { selectLogSummary } from '../../store/selectors/recordSelectors';
 import { loadTimelinePage } from '../../store/thunks/logbookThunks';
 import { EntryRow } from './EntryRow';
+import { ServiceLabel } from './ServiceLabel';
 import { useOpenNewEntry } from './useOpenNewEntry';
 
 const LATEST_ENTRY_COUNT = 3;
-
-function ServiceLabel({ isDue, label }: ServiceStatus): ReactElement {
-  return isDue ? (
-    <Badge label={label} icon="wrench-clock" color="warning" />
-  ) : (
-    <Tag label={label} />
-  );
-}
 
 /** A drone's totals and latest entries, for the General tab. */
 export function LogbookCard({ drone }: { drone: Drone }): ReactElement {

@@ -16,7 +16,7 @@ import {
   type Snapshot,
 } from '../../domain/snapshot/snapshot';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useDeletion } from '../../hooks/useDeletion';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useQuery } from '../../hooks/useQuery';
 import { useSheet } from '../../hooks/useSheet';
@@ -96,13 +96,11 @@ function SnapshotActions({ snapshot }: { snapshot: Snapshot }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const pickerSheet = useSheet();
-  const { confirmDeletion } = useDialogs();
-  const remove = useAction('Could not delete this snapshot', async () => {
-    if (await confirmDeletion(`Delete ${snapshot.label}?`)) {
-      await dispatch(deleteSnapshot(snapshot.id));
-      navigation.goBack();
-    }
-  });
+  const runDeletion = useDeletion('Could not delete this snapshot');
+  const deletion = {
+    title: `Delete ${snapshot.label}?`,
+    onDelete: () => dispatch(deleteSnapshot(snapshot.id)),
+  };
   return (
     <>
       <ToolButton
@@ -114,7 +112,7 @@ function SnapshotActions({ snapshot }: { snapshot: Snapshot }): ReactElement {
         label="Delete"
         icon="trash-can-outline"
         color="danger"
-        onPress={remove.run}
+        onPress={() => runDeletion(deletion)}
       />
       <BarButton
         label="Compare"
