@@ -7,7 +7,6 @@ export type SqlRow = Record<string, SqlValue>;
 
 /** Maps records to the rows of one table. Each column is named after its field. */
 export interface Table<Item> {
-  name: string;
   /** Converts a row in place, for speed. Extra columns stay as they are. */
   parseRow(row: SqlRow): Item;
   selectAll(sql: SqlConnection): Promise<Item[]>;
@@ -30,6 +29,21 @@ export function listColumns<Shape extends object>(schema: {
   shape: Shape;
 }): (keyof Shape & string)[] {
   return Object.keys(schema.shape) as (keyof Shape & string)[];
+}
+
+/** Restricts selectStatement, which has no WHERE clause of its own, to the ids. */
+export async function selectRowsByIds(
+  sql: SqlConnection,
+  selectStatement: string,
+  ids: string[],
+): Promise<SqlRow[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  return sql.query(
+    `${selectStatement} WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
 }
 
 export function createTable<Item>(
@@ -64,17 +78,13 @@ export function createTable<Item>(
   }
 
   return {
-    name,
     parseRow,
     async selectAll(sql) {
       const rows = await sql.query<SqlRow>(`SELECT * FROM ${name}`);
       return rows.map(parseRow);
     },
     async selectByIds(sql, ids) {
-      const rows = await sql.query<SqlRow>(
-        `SELECT * FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`,
-        [JSON.stringify(ids)],
-      );
+      const rows = await selectRowsByIds(sql, `SELECT * FROM ${name}`, ids);
       return rows.map(parseRow);
     },
     async insertAll(sql, items) {

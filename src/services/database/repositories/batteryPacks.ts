@@ -4,7 +4,7 @@ import type {
   ResistanceReading,
 } from '../../../domain/battery/batteryPack';
 import type { SqlConnection } from '../../../platform/types';
-import type { SqlRow } from '../table';
+import { selectRowsByIds, type SqlRow } from '../table';
 import { batteryPacksTable, resistanceReadingsTable } from '../tables';
 
 const SELECT_PACKS = `
@@ -26,13 +26,7 @@ export async function selectPacksByIds(
   sql: SqlConnection,
   packIds: string[],
 ): Promise<PackWithCycles[]> {
-  if (packIds.length === 0) {
-    return [];
-  }
-  const rows = await sql.query<SqlRow>(
-    `${SELECT_PACKS} WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(packIds)],
-  );
+  const rows = await selectRowsByIds(sql, SELECT_PACKS, packIds);
   return rows.map(parsePackRow);
 }
 
